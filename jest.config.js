@@ -1,0 +1,40 @@
+const TRANSFORMED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@nkzw',
+  '@shopify/flash-list',
+  'lucide-react-native',
+  'standard-navigation',
+];
+
+const sharedOptions = {
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  transform: { '\\.(mjs|[jt]sx?)$': 'babel-jest' },
+  transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+};
+
+function createPhoneProject(platform) {
+  return {
+    ...sharedOptions,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/__tests__/{adapters,app,components}/**/*.test.ts?(x)'],
+    setupFilesAfterEnv: ['<rootDir>/test/setupPhoneTests.ts'],
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...sharedOptions,
+      displayName: 'logic',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/__tests__/{constants,domain,pdf,storage,utils}/**/*.test.ts'],
+    },
+    createPhoneProject('ios'),
+    createPhoneProject('android'),
+  ],
+};
