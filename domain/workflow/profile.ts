@@ -1,0 +1,17 @@
+import type { InspectorProfile } from '@/types/profile';
+import type { Instrument } from '@/types/report';
+
+import { isBlank } from './requiredFields';
+
+export function isProfileComplete({ name, company }: InspectorProfile): boolean {
+  return !isBlank(name) && !isBlank(company);
+}
+
+export function pickInstrument(source: Instrument): Instrument {
+  const { instrumentMake, instrumentModel, instrumentSerial, calibrationDate } = source;
+  return { instrumentMake, instrumentModel, instrumentSerial, calibrationDate };
+}
+
+export function isInstrumentBlank(source: Instrument): boolean {
+  return Object.values(pickInstrument(source)).every(isBlank);
+}
