@@ -1,12 +1,13 @@
 import { parseCalendarDate, suggestNextInspectionDate } from '@/domain/dates';
 import { createReport } from '@/domain/editing/createReport';
 import { getPhotoPath } from '@/domain/filePaths';
+import { SIGNATURE_VIEW_BOX } from '@/domain/signaturePath';
 import type { Language } from '@/types/profile';
 import type { Photo, ReportDetails, Signature, SignatureRole } from '@/types/report';
 
 import { buildSampleProfile } from './buildSampleProfile';
 import { buildSampleStrings } from './buildSampleStrings';
-import { buildSignaturePath, SIGNATURE_VIEW_BOX } from './buildSignaturePath';
+import { buildSignaturePath } from './buildSignaturePath';
 import { COMMERCIAL_SITE } from './commercialSite';
 import { RESIDENTIAL_SITE } from './residentialSite';
 

@@ -1,6 +1,11 @@
-import { createRandom } from './createRandom';
+import {
+  createStrokeEnd,
+  createStrokeSegment,
+  createStrokeStart,
+  type Point,
+} from '@/domain/signaturePath';
 
-export const SIGNATURE_VIEW_BOX = '0 0 600 280';
+import { createRandom } from './createRandom';
 
 const BASELINE_Y = 185;
 const SLANT = 0.32;
@@ -19,11 +24,6 @@ const LETTER_POINTS: Record<string, string> = {
   t: '6,20 18,112 12,30 12,-8 24,30 -16,74 52,72 22,30 30,4',
 };
 const FLOURISH_POINTS = '16,22 34,4 80,14 120,30';
-
-interface Point {
-  x: number;
-  y: number;
-}
 
 /** Writes `words` in cursive, one stroke per word. Only the letters of `LETTER_POINTS` exist. */
 export function buildSignaturePath(words: string[], seed: number): string {
@@ -52,14 +52,11 @@ export function buildSignaturePath(words: string[], seed: number): string {
 }
 
 function buildSmoothStroke(points: Point[]): string {
-  const formatPoint = ({ x, y }: Point) => `${x.toFixed(1)} ${y.toFixed(1)}`;
   return points
     .map((point, index) => {
-      const nextPoint = points[index + 1];
-      if (index === 0) return `M${formatPoint(point)}`;
-      if (!nextPoint) return `L${formatPoint(point)}`;
-      const midpoint = { x: (point.x + nextPoint.x) / 2, y: (point.y + nextPoint.y) / 2 };
-      return `Q${formatPoint(point)} ${formatPoint(midpoint)}`;
+      const previous = points[index - 1];
+      const segment = previous ? createStrokeSegment(previous, point) : createStrokeStart(point);
+      return index === points.length - 1 ? segment + createStrokeEnd(point) : segment;
     })
     .join('');
 }

@@ -1,0 +1,39 @@
+import { cardColors, cardTones } from '@/constants/theme';
+
+export interface TextStyle {
+  fontSizePx: number;
+  lineHeightPx: number;
+  weight: 'regular' | 'bold';
+  /** Further CSS declarations. They must not change the width of the text. */
+  css?: string;
+}
+
+const SECONDARY_COLOR = `color:${cardColors.secondaryText}`;
+
+/** Both the text measurement and the stylesheet derive from this table. */
+export const TEXT_STYLES = {
+  display: { fontSizePx: 24, lineHeightPx: 30, weight: 'bold' },
+  title: { fontSizePx: 21, lineHeightPx: 27, weight: 'bold' },
+  figure: { fontSizePx: 17, lineHeightPx: 22, weight: 'bold' },
+  heading: { fontSizePx: 14, lineHeightPx: 18, weight: 'bold' },
+  body: { fontSizePx: 11, lineHeightPx: 15, weight: 'regular' },
+  strong: { fontSizePx: 11, lineHeightPx: 15, weight: 'bold' },
+  label: { fontSizePx: 11, lineHeightPx: 15, weight: 'regular', css: SECONDARY_COLOR },
+  flagged: {
+    fontSizePx: 11,
+    lineHeightPx: 15,
+    weight: 'bold',
+    css: `color:${cardTones.error.text};text-decoration:underline`,
+  },
+  detail: { fontSizePx: 10, lineHeightPx: 13, weight: 'regular', css: SECONDARY_COLOR },
+  caption: { fontSizePx: 10, lineHeightPx: 13, weight: 'bold' },
+  small: { fontSizePx: 9, lineHeightPx: 12, weight: 'regular', css: SECONDARY_COLOR },
+  missing: {
+    fontSizePx: 9,
+    lineHeightPx: 15,
+    weight: 'regular',
+    css: `${SECONDARY_COLOR};font-style:italic`,
+  },
+} satisfies Record<string, TextStyle>;
+
+export type TextStyleName = keyof typeof TEXT_STYLES;

@@ -1,0 +1,75 @@
+import type { StringAssessment } from '@/domain/checks/assessStrings';
+import { createText } from '@/pdf/layout/content';
+import type { Column } from '@/pdf/layout/createTable';
+import type { ModuleSpec } from '@/types/report';
+import type { Localization } from '@/utils/localization';
+
+import {
+  createComparedReading,
+  createDeviation,
+  createInsulation,
+  createPolarity,
+  createStringStatus,
+} from './stringCells';
+import { createValue } from './values';
+
+type StringColumn = Column<StringAssessment>;
+
+export function defineStringColumns(moduleSpecs: ModuleSpec[], localization: Localization) {
+  const { t, formatExpectedVoc, formatExpectedIsc } = localization;
+  const expected = t('pdf:strings.expected');
+  const describeModuleType = (moduleSpec: ModuleSpec) =>
+    moduleSpecs.length > 1
+      ? t('pdf:strings.moduleType', { number: moduleSpecs.indexOf(moduleSpec) + 1 })
+      : '';
+
+  const columns: StringColumn[] = [
+    {
+      title: t('string.title'),
+      widthPx: 62,
+      getContents: ({ measurement }) => [
+        createValue(measurement.label, localization, 'strong'),
+        createText(`MPPT\u00A0${measurement.mppt}`, 'small'),
+      ],
+    },
+    defineNumber(t('pdf:strings.modules'), '', 52, ({ measurement, moduleSpec }) => [
+      createValue(measurement.moduleCount, localization),
+      createText(describeModuleType(moduleSpec), 'small'),
+    ]),
+    defineNumber(t('pdf:strings.polarity'), '', 62, (row) => createPolarity(row, localization)),
+    defineNumber('G', 'W/m²', 48, ({ measurement }) => [
+      createValue(measurement.irradianceWm2, localization),
+    ]),
+    defineNumber('T', '°C', 48, ({ measurement }) => [
+      createValue(measurement.moduleTempC, localization),
+    ]),
+    defineNumber(t('pdf:strings.voc'), expected, 56, ({ measurement, evaluation }) =>
+      createComparedReading(measurement.vocV, evaluation.voc, formatExpectedVoc, localization),
+    ),
+    defineNumber('Δ', '%', 44, ({ evaluation }) => createDeviation(evaluation.voc, localization)),
+    defineNumber(t('pdf:strings.isc'), expected, 56, ({ measurement, evaluation }) =>
+      createComparedReading(measurement.iscA, evaluation.isc, formatExpectedIsc, localization),
+    ),
+    defineNumber('Δ', '%', 44, ({ evaluation }) => createDeviation(evaluation.isc, localization)),
+    defineNumber('Riso +', 'MΩ', 49, (row) => createInsulation('positive', row, localization)),
+    defineNumber('Riso −', 'MΩ', 49, (row) => createInsulation('negative', row, localization)),
+    defineNumber('RPE', 'Ω', 48, ({ measurement }) => [
+      createValue(measurement.earthContinuityOhm, localization),
+    ]),
+    {
+      title: t('pdf:strings.status'),
+      widthPx: 80,
+      getContents: (row) => createStringStatus(row, localization),
+    },
+  ];
+  return columns;
+}
+
+function defineNumber(
+  title: string,
+  subtitle: string,
+  widthPx: number,
+  getContents: StringColumn['getContents'],
+): StringColumn {
+  return { title, subtitle, widthPx, getContents, isNumeric: true };
+}
