@@ -17,10 +17,12 @@ export type NumericFieldName =
   | 'insNegMOhm'
   | 'earthContinuityOhm';
 
+/** `unsupported` is a unit that no field accepts, such as mA. */
 export type Unit =
   | 'kilowatt'
   | 'watt'
   | 'volt'
+  | 'kilovolt'
   | 'ampere'
   | 'percentPerKelvin'
   | 'wattPerSquareMetre'
@@ -32,7 +34,8 @@ export type Unit =
   | 'module'
   | 'piece'
   | 'tracker'
-  | 'string';
+  | 'string'
+  | 'unsupported';
 
 export interface NumericField {
   min: number;

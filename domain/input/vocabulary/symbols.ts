@@ -1,0 +1,35 @@
+import { defineKeyword, defineMarker, defineUnit } from './terms';
+
+export const SYMBOL_TERMS = [
+  defineKeyword('vocV', ['Voc', 'Uoc']),
+  defineKeyword('iscA', ['Isc']),
+  defineKeyword('insulation', ['Riso']),
+  defineKeyword('earthContinuityOhm', ['Rpe']),
+  defineKeyword('unsupported', ['Vmp', 'Vmpp', 'Umpp', 'Impp']),
+
+  defineUnit('kilowatt', ['kW', 'kWp', 'kW peak']),
+  defineUnit('watt', ['W', 'Wp']),
+  defineUnit('volt', ['V']),
+  defineUnit('kilovolt', ['kV']),
+  defineUnit('ampere', ['A']),
+  defineUnit('percentPerKelvin', ['%', '%/K', '%/°K', '%/°C', '%/C', '%/℃']),
+  defineUnit('wattPerSquareMetre', ['W/m²', 'W/m2', 'W/m^2', 'W/qm', 'Watt/m²', 'Watt/m2']),
+  defineUnit('celsius', ['°', '°C', 'º', 'ºC', '℃', 'C', 'Celsius', '° Celsius']),
+  defineUnit('ohm', ['Ω']),
+  defineUnit('kiloohm', ['kΩ', 'kOhm', 'kOhms', 'kilo Ω']),
+  defineUnit('megaohm', ['MΩ', 'MOhm', 'MOhms', 'mega Ω']),
+  defineUnit('gigaohm', ['GΩ', 'GOhm', 'GOhms', 'giga Ω']),
+  defineUnit('tracker', ['MPPT', 'MPPTs', 'MPP tracker', 'MPP trackers', 'tracker', 'trackers']),
+  defineUnit('unsupported', ['mA', 'mV', 'mV/K', 'mV/°C', 'MW', 'MWp', 'kWh', 'kVA', 'kW/m²']),
+  defineUnit('unsupported', ['k', 'm', 'F', '°F', '℉', '° Fahrenheit', 'Fahrenheit', 'Kelvin']),
+  defineUnit('unsupported', ['milli', 'kilo', 'mega', 'giga', 'Hz', 'Hertz', 'lux']),
+
+  defineMarker('plus', ['+']),
+  defineMarker('dash', ['-']),
+  defineMarker('overRange', ['>']),
+  defineMarker('belowRange', ['<', '≤', '<=']),
+  defineMarker('uncertainty', ['≥', '>=', '±', '+/-']),
+  defineMarker('modifier', ['½', '¼', '¾', '1/2', '1/4', '3/4']),
+  defineMarker('filler', ['=', 'DC']),
+  defineMarker('punctuation', [...'.,;:!?…()"„“”']),
+];
