@@ -1,6 +1,7 @@
 import { getThumbnailPath, PROFILE_DIRECTORY, REPORTS_DIRECTORY } from '@/domain/filePaths';
 import { hasArchivedProfile, readProfile } from '@/storage/profile/storedProfile';
 import type { StorageContext } from '@/storage/StorageContext';
+import { StorageError } from '@/storage/StorageError';
 import { toStorageError } from '@/storage/toStorageError';
 import type { RelativePath } from '@/types/report';
 import type { SqlExecutor } from '@/types/services';
@@ -25,10 +26,13 @@ export async function removeOrphanFiles(context: StorageContext): Promise<void> 
     const { logoUri } = await readProfile(keyValueStore);
     // An archived profile cannot be parsed, so it may refer to any of the logos.
     const keepsAllLogos = await hasArchivedProfile(keyValueStore);
-    await discardFiles(fileStore, [
+    const orphanPaths = [
       ...reportPaths.filter((path) => !referencedPaths.has(path)),
       ...logoPaths.filter((path) => !keepsAllLogos && path !== logoUri),
-    ]);
+    ];
+    if (orphanPaths.length === 0) return;
+    await assertDatabaseIntact(database);
+    await discardFiles(fileStore, orphanPaths);
   });
 }
 
@@ -41,4 +45,12 @@ async function selectReferencedPaths(executor: SqlExecutor): Promise<Set<Relativ
     ...photos.flatMap(({ fileUri }) => [fileUri, getThumbnailPath(fileUri)]),
     ...reports.flatMap(({ htmlUri, pdfUri }) => [htmlUri, pdfUri]),
   ]);
+}
+
+/** A query on a corrupt table can omit rows without an error. Their files must not be deleted. */
+async function assertDatabaseIntact(executor: SqlExecutor): Promise<void> {
+  const [row] = await executor.queryRows<{ quick_check: string }>('PRAGMA quick_check');
+  if (row?.quick_check !== 'ok') {
+    throw new StorageError('database_unreadable', `quick_check reports: ${row?.quick_check}`);
+  }
 }
