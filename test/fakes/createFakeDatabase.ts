@@ -20,13 +20,12 @@ export function createFakeDatabase(runOperation: RunOperation) {
 
   async function getHandle() {
     const { Database } = await loadSqlJs();
-    // sql.js writes into the array that it is given.
-    return (handle ??= new Database(fileBytes && Uint8Array.from(fileBytes)));
+    return (handle ??= new Database(fileBytes));
   }
 
   /** Like the end of a process, this rolls back an open transaction and resets the pragmas. */
   function closeConnections() {
-    fileBytes = handle?.export() ?? fileBytes;
+    if (handle) fileBytes = exportCommittedData(handle) ?? fileBytes;
     handle?.close();
     handle = undefined;
     openConnections.clear();
@@ -75,6 +74,17 @@ export function createFakeDatabase(runOperation: RunOperation) {
       },
     },
   };
+}
+
+/** Returns null for a corrupt file, which sql.js cannot export. */
+function exportCommittedData(database: Database) {
+  try {
+    // The savepoint makes ROLLBACK valid outside a transaction too.
+    database.run('SAVEPOINT closing; ROLLBACK');
+    return database.export();
+  } catch {
+    return null;
+  }
 }
 
 function createExecutor(runSql: RunSql): SqlExecutor {
