@@ -55,7 +55,7 @@ function isDetachedFromKeyword(
 /** Whether two consecutive values may be a correction, a range or the parts of one number. */
 function mayBeOneReading(first: Assignment, second: Assignment): boolean {
   const namesOtherField = second.field !== null && second.field !== first.field;
-  if (second.value.isUncertain) return !namesOtherField;
+  if (second.value.mayBeCorrection) return !namesOtherField;
 
   const namesPole = second.field === 'insulation' && second.value.signs.length > 0;
   if (first.value.unit !== null || namesPole) return false;

@@ -13,6 +13,8 @@ export interface DictatedValue extends Span {
   isOverRange: boolean;
   /** The number follows a word such as "not", "or" or "less than". */
   isUncertain: boolean;
+  /** Such a word is the first prefix, so it may also refer to the previous value. */
+  mayBeCorrection: boolean;
 }
 
 export type ClausePart = DictatedValue | TextElement;
@@ -55,6 +57,7 @@ function createValue(prefixes: TextElement[], number: NumberElement): DictatedVa
     signs: kinds.filter((kind) => SIGN_KINDS.includes(kind)),
     isOverRange: kinds.includes('overRange'),
     isUncertain: kinds.some((kind) => UNCERTAIN_KINDS.includes(kind)),
+    mayBeCorrection: kinds[0] !== undefined && UNCERTAIN_KINDS.includes(kinds[0]),
     start: (prefixes[0] ?? number).start,
     end: number.end,
   };
