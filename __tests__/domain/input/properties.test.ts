@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { NUMERIC_FIELDS } from '@/domain/input/numericFields';
 import { parseDictatedReadings } from '@/domain/input/parseDictatedReadings';
