@@ -21,9 +21,13 @@ export interface ReportDocument {
 export function buildReportHtml(input: ReportInput): ReportDocument {
   const { details, images, localization } = input;
   const context = createReportContext(input);
+  const summary = createSummary(context);
+  const systemSection = createSystemSection(context);
+  // A summary that fits keeps the first page to itself. A longer one would leave a gap instead.
+  const isSummaryOnePage = paginate(summary, CONTENT_HEIGHT_PX).length === 1;
   const blocks = [
-    ...createSummary(context),
-    ...startOnNewPage(createSystemSection(context)),
+    ...summary,
+    ...(isSummaryOnePage ? startOnNewPage(systemSection) : systemSection),
     ...createChecklistSection(context),
     ...createMeasurementSections(context),
     ...startOnNewPage(createPhotoSection(context)),

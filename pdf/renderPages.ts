@@ -56,8 +56,9 @@ function renderHeader(reference: string, context: ReportContext): Html {
   return html`<header><div>${title}</div><div class="issuer right">${issuer}</div>${logo}</header>`;
 }
 
-function renderBlock({ block, topPx }: PositionedBlock): Html {
-  return html`<div class="block" style="top:${topPx}px;height:${block.heightPx}px">${block.render()}</div>`;
+function renderBlock({ block, topPx, isRepeated }: PositionedBlock): Html {
+  const style = `top:${topPx}px;height:${block.heightPx}px`;
+  return html`<div class="block${isRepeated && ' repeated'}" style="${style}">${block.render()}</div>`;
 }
 
 function renderWatermark(text: string): Html {

@@ -28,7 +28,7 @@ const PAGE_RULES = `
 *{box-sizing:border-box;margin:0}
 html{-webkit-text-size-adjust:100%;-webkit-print-color-adjust:exact;print-color-adjust:exact}
 body{width:${PAGE_WIDTH_PX}px;color:${cardColors.text};text-rendering:geometricPrecision;
-font-family:Helvetica,Arial,Roboto,sans-serif}
+font-family:Arial,Helvetica,Roboto,sans-serif;font-variant-ligatures:no-common-ligatures}
 p{white-space:pre}
 svg{display:block}
 .page{position:relative;height:${PAGE_HEIGHT_PX}px;background:${cardColors.background}}
@@ -51,7 +51,7 @@ const BLOCK_RULES = `
 .row{display:flex;justify-content:space-between;height:100%}
 .cell{flex:none}
 .right{text-align:right}
-.centered{margin-top:4px}
+.lowered{margin-top:4px}
 .panel,.tile{border-radius:6px}
 .tile{background:${cardColors.control}}
 .underlined{border-bottom:1.5px solid ${frameColors.background}}
@@ -75,7 +75,8 @@ background:${cardColors.control}}
 const CHART_RULES = `
 .band{fill:${cardTones.ok.fill}}
 .limit{stroke:${cardTones.ok.text};stroke-dasharray:4 3}
-.grid,.stem{stroke:${cardColors.fieldBorder};stroke-width:0.6}
+.grid{stroke:${cardColors.divider}}
+.zero,.stem{stroke:${cardColors.fieldBorder};stroke-width:0.8}
 .marker,text.small{fill:currentColor}`;
 
 export const STYLESHEET = [...TEXT_RULES, ...TONE_RULES, PAGE_RULES, BLOCK_RULES, CHART_RULES].join(

@@ -1,9 +1,9 @@
 import type { EmbeddedImages } from '@/pdf/reportContext';
 import type { Photo } from '@/types/report';
-import type { ImageResizer } from '@/types/services';
+import type { FileStore, ImageResizer } from '@/types/services';
 
 import { assertNotAborted } from './buildErrors';
-import type { ExportRequest, ExportServices } from './exportTypes';
+import type { ExportRequest } from './exportTypes';
 
 /** About 280 dpi at four photos per page. */
 const LONG_EDGE_PX = { max: 1000, min: 240 };
@@ -14,11 +14,18 @@ const MAX_PHOTO_BYTES = 180_000;
 /** Bytes of a typical 4:3 photo at `JPEG_QUALITY`, divided by the square of its long edge. */
 const TYPICAL_BYTES_PER_SQUARED_EDGE = 0.15;
 
+export interface ImageServices {
+  fileStore: Pick<FileStore, 'getFileSize' | 'getUri' | 'readBase64'>;
+  imageResizer: Pick<ImageResizer, 'resizeToBase64'>;
+}
+
+type ImageRequest = Pick<ExportRequest, 'profile' | 'onProgress' | 'signal'>;
+
 /** Resizes one photo at a time, so that only one full-size bitmap is in memory. */
 export async function loadImages(
-  { fileStore, imageResizer }: ExportServices,
+  { fileStore, imageResizer }: ImageServices,
   photos: Photo[],
-  { profile: { logoUri }, onProgress, signal }: ExportRequest,
+  { profile: { logoUri }, onProgress, signal }: ImageRequest,
 ): Promise<EmbeddedImages> {
   const totalCount = photos.length;
   const maxBytes = Math.min(MAX_PHOTO_BYTES, MAX_TOTAL_BYTES / totalCount);
@@ -41,7 +48,11 @@ export async function loadImages(
 }
 
 /** Starts at the size at which a typical photo has `maxBytes`, and shrinks a more detailed one. */
-async function encodePhoto(resizer: ImageResizer, uri: string, maxBytes: number): Promise<string> {
+async function encodePhoto(
+  resizer: ImageServices['imageResizer'],
+  uri: string,
+  maxBytes: number,
+): Promise<string> {
   let longEdgePx = Math.sqrt(maxBytes / TYPICAL_BYTES_PER_SQUARED_EDGE);
   for (;;) {
     const maxLongEdgePx = Math.round(

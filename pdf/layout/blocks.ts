@@ -10,9 +10,9 @@ export function createHeading(titles: string[], widthPx = CONTENT_WIDTH_PX): Blo
     className: 'underlined',
     contents: [createText(title, 'heading')],
   }));
-  return createRow(cells, { marginTopPx: 14, paddingYPx: 5, keepsWithNext: true });
+  return createRow(cells, { marginTopPx: 17, paddingYPx: 5, keepsWithNext: true });
 }
 
 export function createParagraph(contents: Content[], options: RowOptions = {}): Block {
-  return createRow([{ widthPx: CONTENT_WIDTH_PX, contents }], { marginTopPx: 6, ...options });
+  return createRow([{ widthPx: CONTENT_WIDTH_PX, contents }], { marginTopPx: 7, ...options });
 }

@@ -3,7 +3,7 @@ import { createRow, type RowOptions } from './createRow';
 import { CONTENT_WIDTH_PX } from './pageGeometry';
 import type { Block } from './paginate';
 
-const CELL_PADDING_PX = 5;
+const CELL_PADDING_PX = 4;
 const ROW_PADDING_PX = 3;
 
 export interface Column<Item> {
@@ -11,6 +11,7 @@ export interface Column<Item> {
   /** Second line of the header, such as a unit. */
   subtitle?: string;
   widthPx: number;
+  paddingXPx?: number;
   isNumeric?: boolean;
   getContents(item: Item): Content[];
 }
@@ -31,7 +32,7 @@ export function createTable<Item>({ columns, groups, isHighlighted }: Table<Item
   function createTableRow(getContents: (column: Column<Item>) => Content[], options: RowOptions) {
     const cells = columns.map((column) => ({
       widthPx: column.widthPx,
-      paddingXPx: CELL_PADDING_PX,
+      paddingXPx: column.paddingXPx ?? CELL_PADDING_PX,
       className: column.isNumeric ? 'right' : '',
       contents: getContents(column),
     }));

@@ -19,6 +19,7 @@ export interface Block {
 export interface PositionedBlock {
   block: Block;
   topPx: number;
+  isRepeated: boolean;
 }
 
 export type Page = PositionedBlock[];
@@ -31,9 +32,9 @@ export function paginate(blocks: Block[], pageHeightPx: number): Page[] {
   const getTopPx = ({ marginTopPx = 0 }: Block) => (page.length === 0 ? 0 : bottomPx + marginTopPx);
   const getFreePx = (block: Block) => pageHeightPx - getTopPx(block);
 
-  function addBlock(block: Block): void {
+  function addBlock(block: Block, isRepeated = false): void {
     const topPx = getTopPx(block);
-    page.push({ block, topPx });
+    page.push({ block, topPx, isRepeated });
     bottomPx = topPx + block.heightPx;
   }
 
@@ -41,7 +42,7 @@ export function paginate(blocks: Block[], pageHeightPx: number): Page[] {
     if (page.length === 0) return;
     pages.push(page);
     page = [];
-    repeatedBlocks.forEach(addBlock);
+    for (const repeatedBlock of repeatedBlocks) addBlock(repeatedBlock, true);
   }
 
   blocks.forEach((block, index) => {

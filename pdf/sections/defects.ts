@@ -44,7 +44,7 @@ export function createDefectSection(context: ReportContext): Block[] {
   const blocks =
     items.length > 0
       ? createTable({ columns, groups: [{ items }] })
-      : [createParagraph([createText(t('pdf:defects.none'))])];
+      : [createParagraph([createText(t('pdf:defects.none'), 'prose')])];
   return createSection(t('pdf:section.defects'), blocks, localization);
 }
 

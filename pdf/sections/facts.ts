@@ -4,9 +4,8 @@ import { createRow, type Cell } from '@/pdf/layout/createRow';
 import { COLUMN_GAP_PX, HALF_WIDTH_PX } from '@/pdf/layout/pageGeometry';
 import type { Block } from '@/pdf/layout/paginate';
 import type { ReportContext } from '@/pdf/reportContext';
-import { joinParts } from '@/utils/text';
 
-import { createValue, formatOptionalDate } from './values';
+import { createValue, formatOptionalDate, getInstrumentName } from './values';
 
 const LABEL_WIDTH_PX = 112;
 
@@ -39,10 +38,7 @@ export function createFacts({
     ],
     [
       [t('field.siteCity'), report.siteCity],
-      [
-        t('pdf:summary.instrument'),
-        joinParts([report.instrumentMake, report.instrumentModel], ' '),
-      ],
+      [t('pdf:summary.instrument'), getInstrumentName(report)],
     ],
     [
       [t('pdf:summary.commissioned'), formatOrMissing(report.commissioningDate)],
@@ -55,8 +51,11 @@ export function createFacts({
   ];
 
   const createCells = ([label, value]: Fact): Cell[] => [
-    { widthPx: LABEL_WIDTH_PX, contents: [createText(label, 'label')] },
-    { widthPx: HALF_WIDTH_PX - LABEL_WIDTH_PX, contents: [createValue(value, localization)] },
+    { widthPx: LABEL_WIDTH_PX, contents: [createText(label, 'term')] },
+    {
+      widthPx: HALF_WIDTH_PX - LABEL_WIDTH_PX,
+      contents: [createValue(value, localization, 'prose')],
+    },
   ];
   const gap: Cell = { widthPx: COLUMN_GAP_PX, contents: [] };
   const heading = createHeading(

@@ -10,7 +10,7 @@ import { createSection, getSectionTitle } from './createSection';
 import { splitIntoChunks } from './splitIntoChunks';
 
 /** Above a third of the content height, which limits a page to two rows. */
-const FRAME_HEIGHT_PX = 350;
+const FRAME_HEIGHT_PX = 366;
 const UNSPLIT_HEIGHT_PX = 800;
 
 export function createPhotoSection({

@@ -36,7 +36,7 @@ export function createResultBanner(context: ReportContext): Block[] {
       {
         widthPx: NEXT_INSPECTION_WIDTH_PX,
         paddingXPx: PADDING_PX,
-        className: 'right centered',
+        className: 'right lowered',
         contents: [
           createText(t('pdf:summary.nextInspection')),
           createValue(formatOptionalDate(nextInspectionDate, localization), localization, 'figure'),

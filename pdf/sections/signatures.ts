@@ -21,7 +21,7 @@ export function createSignatureSection(context: ReportContext): Block[] {
   }));
   return [
     createHeading([t('pdf:section.signatures')]),
-    createParagraph([createText(t('signing.statement'))], { keepsWithNext: true }),
+    createParagraph([createText(t('signing.statement'), 'prose')], { keepsWithNext: true }),
     createRow(cells, { marginTopPx: 4, unsplitHeightPx: 400 }),
   ];
 }

@@ -65,5 +65,5 @@ export function createStringStatus(
 ): Content[] {
   const isIscOmitted = status === 'ok' && evaluation.isIrradianceTooLow;
   const text = t(`stringStatus.${isIscOmitted ? 'okWithoutIsc' : status}`);
-  return [createStatus(text, STATUS_TONES[status], 'caption')];
+  return [createStatus(text, STATUS_TONES[status], 'badge')];
 }

@@ -36,29 +36,30 @@ export function defineStringColumns(moduleSpecs: ModuleSpec[], localization: Loc
       createValue(measurement.moduleCount, localization),
       createText(describeModuleType(moduleSpec), 'small'),
     ]),
-    defineNumber(t('pdf:strings.polarity'), '', 62, (row) => createPolarity(row, localization)),
-    defineNumber('G', 'W/m²', 48, ({ measurement }) => [
+    defineNumber(t('pdf:strings.polarity'), '', 60, (row) => createPolarity(row, localization)),
+    defineNumber('G', 'W/m²', 46, ({ measurement }) => [
       createValue(measurement.irradianceWm2, localization),
     ]),
-    defineNumber('T', '°C', 48, ({ measurement }) => [
+    defineNumber('T', '°C', 46, ({ measurement }) => [
       createValue(measurement.moduleTempC, localization),
     ]),
-    defineNumber(t('pdf:strings.voc'), expected, 56, ({ measurement, evaluation }) =>
+    defineNumber(t('pdf:strings.voc'), expected, 54, ({ measurement, evaluation }) =>
       createComparedReading(measurement.vocV, evaluation.voc, formatExpectedVoc, localization),
     ),
-    defineNumber('Δ', '%', 44, ({ evaluation }) => createDeviation(evaluation.voc, localization)),
-    defineNumber(t('pdf:strings.isc'), expected, 56, ({ measurement, evaluation }) =>
+    defineNumber('Δ', '%', 46, ({ evaluation }) => createDeviation(evaluation.voc, localization)),
+    defineNumber(t('pdf:strings.isc'), expected, 54, ({ measurement, evaluation }) =>
       createComparedReading(measurement.iscA, evaluation.isc, formatExpectedIsc, localization),
     ),
-    defineNumber('Δ', '%', 44, ({ evaluation }) => createDeviation(evaluation.isc, localization)),
-    defineNumber('Riso +', 'MΩ', 49, (row) => createInsulation('positive', row, localization)),
-    defineNumber('Riso −', 'MΩ', 49, (row) => createInsulation('negative', row, localization)),
-    defineNumber('RPE', 'Ω', 48, ({ measurement }) => [
+    defineNumber('Δ', '%', 46, ({ evaluation }) => createDeviation(evaluation.isc, localization)),
+    defineNumber('Riso +', 'MΩ', 48, (row) => createInsulation('positive', row, localization)),
+    defineNumber('Riso −', 'MΩ', 48, (row) => createInsulation('negative', row, localization)),
+    defineNumber('RPE', 'Ω', 46, ({ measurement }) => [
       createValue(measurement.earthContinuityOhm, localization),
     ]),
     {
       title: t('pdf:strings.status'),
-      widthPx: 80,
+      widthPx: 90,
+      paddingXPx: 10,
       getContents: (row) => createStringStatus(row, localization),
     },
   ];

@@ -13,7 +13,7 @@ import { createSignatureSection } from './signatures';
 export function createSummary(context: ReportContext): Block[] {
   const { details, localization } = context;
   const { t } = localization;
-  const remarks = createText(details.report.remarks.trim() || t('pdf:summary.noRemarks'));
+  const remarks = createText(details.report.remarks.trim() || t('pdf:summary.noRemarks'), 'prose');
   return [
     ...createResultBanner(context),
     createKeyFigures(context),

@@ -9,16 +9,9 @@ import { TEXT_STYLES } from '@/pdf/layout/textStyles';
 import type { ReportContext } from '@/pdf/reportContext';
 import type { Localization } from '@/utils/localization';
 
+import { renderLabel, renderMarker, type MarkerName } from './chartShapes';
 import { createSection } from './createSection';
-import {
-  LABEL_GAP_PX,
-  PLOT_HEIGHT_PX,
-  PLOT_WIDTH_PX,
-  renderLabel,
-  renderMarker,
-  renderVocPlot,
-  type MarkerName,
-} from './renderVocPlot';
+import { LABEL_GAP_PX, PLOT_HEIGHT_PX, PLOT_WIDTH_PX, renderVocPlot } from './renderVocPlot';
 import { splitIntoChunks } from './splitIntoChunks';
 
 const SLOT_WIDTH_PX = { min: 30, max: 80 };
