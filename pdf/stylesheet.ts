@@ -56,7 +56,7 @@ const BLOCK_RULES = `
 .tile{background:${cardColors.control}}
 .underlined{border-bottom:1.5px solid ${frameColors.background}}
 .ruled{border-bottom:1px solid ${cardColors.divider}}
-.highlighted{background:${cardTones.error.fill}}
+.highlighted{background:${cardTones.error.fill};border-color:${cardColors.background}}
 .table-header{background:${frameColors.surface}}
 .table-header p{color:${frameColors.text}}
 .table-group{background:${cardColors.control}}

@@ -43,6 +43,12 @@ test('only the values outside their limit are marked', () => {
   expect(flaggedValues).toEqual(['340', '−9.6']);
 });
 
+test('a long label prints on one line above its row', () => {
+  expect(renderStrings(buildString({ label: 'Garage roof, south side' })).html).toMatch(
+    /width:698px[^>]*><p class="strong">Garage roof, south side</,
+  );
+});
+
 test('each further page repeats the table header and the inverter', () => {
   const { pageTexts } = renderStrings(...buildRows(60, buildString));
   expect(pageTexts[3]).toMatch(

@@ -27,7 +27,7 @@ interface LaidOutCell extends Cell {
   lines: Line[];
 }
 
-/** Cells side by side, with any spare width between them. Each cell splits between its lines. */
+/** Cells side by side, with any spare width between them. A row splits between lines. */
 export function createRow(cells: Cell[], options: RowOptions = {}): Block {
   const laidOutCells = cells.map((cell) => {
     const innerWidthPx = cell.widthPx - 2 * (cell.paddingXPx ?? 0);

@@ -3,7 +3,7 @@ import { createRow, type RowOptions } from './createRow';
 import { CONTENT_WIDTH_PX } from './pageGeometry';
 import type { Block } from './paginate';
 
-const CELL_PADDING_PX = 4;
+export const CELL_PADDING_PX = 4;
 const ROW_PADDING_PX = 3;
 
 export interface Column<Item> {
@@ -25,10 +25,17 @@ export interface Table<Item> {
   columns: Column<Item>[];
   groups: RowGroup<Item>[];
   isHighlighted?(item: Item): boolean;
+  /** Text that spans all columns above the item's cells. */
+  getCaption?(item: Item): string | null;
 }
 
 /** On each further page, the table repeats its header and the title of the current group. */
-export function createTable<Item>({ columns, groups, isHighlighted }: Table<Item>): Block[] {
+export function createTable<Item>({
+  columns,
+  groups,
+  isHighlighted,
+  getCaption,
+}: Table<Item>): Block[] {
   function createTableRow(getContents: (column: Column<Item>) => Content[], options: RowOptions) {
     const cells = columns.map((column) => ({
       widthPx: column.widthPx,
@@ -44,25 +51,34 @@ export function createTable<Item>({ columns, groups, isHighlighted }: Table<Item
     { className: 'table-header', marginTopPx: 8, paddingYPx: 4, keepsWithNext: true },
   );
 
+  function createItemRows(item: Item, repeatedBlocks: Block[]): Block[] {
+    const className = isHighlighted?.(item) ? 'highlighted' : '';
+    const row = createTableRow((column) => column.getContents(item), {
+      className: `ruled ${className}`,
+      repeatedBlocks,
+    });
+    const caption = getCaption?.(item);
+    return caption ? [createTitleRow(caption, className, repeatedBlocks), row] : [row];
+  }
+
   const rows = groups.flatMap(({ title, items }) => {
-    const repeatedBlocks = title ? [header, createGroupRow(title.continuedText, header)] : [header];
-    const itemRows = items.map((item) =>
-      createTableRow((column) => column.getContents(item), {
-        className: isHighlighted?.(item) ? 'ruled highlighted' : 'ruled',
-        repeatedBlocks,
-      }),
-    );
-    return title && items.length > 0 ? [createGroupRow(title.text, header), ...itemRows] : itemRows;
+    if (!title || items.length === 0)
+      return items.flatMap((item) => createItemRows(item, [header]));
+    const repeatedBlocks = [header, createTitleRow(title.continuedText, 'table-group', [])];
+    return [
+      createTitleRow(title.text, 'table-group', [header]),
+      ...items.flatMap((item) => createItemRows(item, repeatedBlocks)),
+    ];
   });
   return [header, ...rows];
 }
 
-function createGroupRow(title: string, header: Block): Block {
+function createTitleRow(title: string, className: string, repeatedBlocks: Block[]): Block {
   const contents = [createText(title, 'strong')];
   return createRow([{ widthPx: CONTENT_WIDTH_PX, paddingXPx: CELL_PADDING_PX, contents }], {
-    className: 'table-group',
+    className,
     paddingYPx: ROW_PADDING_PX,
     keepsWithNext: true,
-    repeatedBlocks: [header],
+    repeatedBlocks,
   });
 }

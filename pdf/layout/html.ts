@@ -31,6 +31,8 @@ export function html(literals: TemplateStringsArray, ...values: HtmlValue[]): Ht
 
 function serializeValue(value: HtmlValue | undefined): string {
   if (typeof value === 'string') return value.replace(/[&<>"']/g, (match) => ENTITIES[match] ?? '');
-  if (Array.isArray(value)) return value.map(serializeValue).join('');
+  // Concatenation, unlike `join`, need not copy the embedded photos at each level of nesting.
+  if (Array.isArray(value))
+    return value.reduce<string>((markup, item) => markup + serializeValue(item), '');
   return value === false ? '' : String(value ?? '');
 }

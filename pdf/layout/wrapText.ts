@@ -25,6 +25,8 @@ export function shortenText(text: string, style: TextStyle, maxWidthPx: number):
 }
 
 function wrapParagraph(paragraph: string, style: TextStyle, maxWidthPx: number): string[] {
+  if (measureText(paragraph, style) <= maxWidthPx) return [paragraph];
+
   const lines: string[] = [];
   let line = '';
   let lineWidthPx = 0;

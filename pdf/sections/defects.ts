@@ -32,12 +32,12 @@ export function createDefectSection(context: ReportContext): Block[] {
     },
     {
       title: t('pdf:defects.defect'),
-      widthPx: 390,
+      widthPx: 380,
       getContents: ({ subject, finding }) => [createText(`${subject}: ${finding}`, 'strong')],
     },
     {
       title: t('pdf:defects.details'),
-      widthPx: 270,
+      widthPx: 280,
       getContents: ({ details, footnote }) => [createText(details), createText(footnote, 'detail')],
     },
   ];

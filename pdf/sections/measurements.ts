@@ -8,7 +8,7 @@ import { joinParts } from '@/utils/text';
 
 import { createSection, getSectionTitle, markAsContinued } from './createSection';
 import { createLimits } from './limits';
-import { defineStringColumns } from './stringColumns';
+import { defineStringColumns, getLongLabel } from './stringColumns';
 import { getInstrumentName } from './values';
 import { createVocChartSection } from './vocChart';
 
@@ -57,6 +57,7 @@ function createStringTable({ details, assessments, localization }: ReportContext
   return createTable({
     columns: defineStringColumns(details.moduleSpecs, localization),
     groups,
+    getCaption: getLongLabel,
     isHighlighted: ({ status }) => status === 'flagged',
   });
 }

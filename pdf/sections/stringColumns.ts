@@ -1,6 +1,8 @@
 import type { StringAssessment } from '@/domain/checks/assessStrings';
 import { createText } from '@/pdf/layout/content';
-import type { Column } from '@/pdf/layout/createTable';
+import { CELL_PADDING_PX, type Column } from '@/pdf/layout/createTable';
+import { TEXT_STYLES } from '@/pdf/layout/textStyles';
+import { wrapText } from '@/pdf/layout/wrapText';
 import type { ModuleSpec } from '@/types/report';
 import type { Localization } from '@/utils/localization';
 
@@ -15,6 +17,14 @@ import { createValue } from './values';
 
 type StringColumn = Column<StringAssessment>;
 
+const LABEL_WIDTH_PX = 62;
+
+/** A label that needs more than one line of its column prints above the row instead. */
+export function getLongLabel({ measurement: { label } }: StringAssessment): string | null {
+  const lines = wrapText(label, TEXT_STYLES.strong, LABEL_WIDTH_PX - 2 * CELL_PADDING_PX);
+  return lines.length > 1 ? label : null;
+}
+
 export function defineStringColumns(moduleSpecs: ModuleSpec[], localization: Localization) {
   const { t, formatExpectedVoc, formatExpectedIsc } = localization;
   const expected = t('pdf:strings.expected');
@@ -26,10 +36,10 @@ export function defineStringColumns(moduleSpecs: ModuleSpec[], localization: Loc
   const columns: StringColumn[] = [
     {
       title: t('string.title'),
-      widthPx: 62,
-      getContents: ({ measurement }) => [
-        createValue(measurement.label, localization, 'strong'),
-        createText(`MPPT\u00A0${measurement.mppt}`, 'small'),
+      widthPx: LABEL_WIDTH_PX,
+      getContents: (row) => [
+        ...(getLongLabel(row) ? [] : [createValue(row.measurement.label, localization, 'strong')]),
+        createText(`MPPT\u00A0${row.measurement.mppt}`, 'small'),
       ],
     },
     defineNumber(t('pdf:strings.modules'), '', 52, ({ measurement, moduleSpec }) => [

@@ -26,6 +26,7 @@ export function createVocChartSection({ assessments, localization }: ReportConte
   });
   const plots = splitIntoChunks(assessments, getStringsPerPlot(assessments)).map((chunk) =>
     createParagraph([createGraphic(renderVocPlot(chunk, localization), PLOT_HEIGHT_PX)], {
+      marginTopPx: 14,
       unsplitHeightPx: PLOT_HEIGHT_PX,
       repeatedBlocks: [legend],
     }),
