@@ -9,11 +9,10 @@ const MACOS_PATHS = [
 ];
 
 function listCandidatePaths() {
-  const { PATH = '', LOCALAPPDATA, PROGRAMFILES } = process.env;
-  const searchPaths = PATH.split(path.delimiter).flatMap((directory) =>
-    EXECUTABLE_NAMES.map((name) => path.join(directory, name)),
-  );
-  const windowsPaths = [LOCALAPPDATA, PROGRAMFILES]
+  const searchPaths = (process.env.PATH ?? '')
+    .split(path.delimiter)
+    .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)));
+  const windowsPaths = [process.env.LOCALAPPDATA, process.env.PROGRAMFILES]
     .filter(Boolean)
     .flatMap((directory) => [
       `${directory}\\Chromium\\Application\\chrome.exe`,
@@ -24,13 +23,13 @@ function listCandidatePaths() {
 
 /** @returns {string} */
 function findChromiumPath() {
-  const { CHROMIUM_PATH } = process.env;
-  const candidatePaths = CHROMIUM_PATH ? [CHROMIUM_PATH] : listCandidatePaths();
+  const configuredPath = process.env.CHROMIUM_PATH;
+  const candidatePaths = configuredPath ? [configuredPath] : listCandidatePaths();
   const executablePath = candidatePaths.find((candidatePath) => existsSync(candidatePath));
   if (!executablePath) {
     throw new Error(
-      CHROMIUM_PATH
-        ? `CHROMIUM_PATH is "${CHROMIUM_PATH}", which does not exist.`
+      configuredPath
+        ? `CHROMIUM_PATH is "${configuredPath}", which does not exist.`
         : 'Chromium was not found. Install it, or set CHROMIUM_PATH to its executable.',
     );
   }
