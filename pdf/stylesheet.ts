@@ -43,7 +43,7 @@ main{top:${CONTENT_TOP_PX}px;height:${CONTENT_HEIGHT_PX}px}
 footer{top:${CONTENT_TOP_PX + CONTENT_HEIGHT_PX + 12}px;padding-top:6px;display:flex;
 justify-content:space-between;border-top:1px solid ${cardColors.fieldBorder}}
 .watermark{position:absolute;top:0;width:100%;height:100%;pointer-events:none;
-font-size:140px;font-weight:700;text-anchor:middle;fill-opacity:0.1}
+font-size:140px;font-weight:700;text-anchor:middle;fill:${cardColors.fieldBorder};fill-opacity:0.24}
 @media screen{html{background:${frameColors.surface}}.page{margin-bottom:20px}}`;
 
 const BLOCK_RULES = `

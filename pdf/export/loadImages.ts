@@ -5,7 +5,7 @@ import type { FileStore, ImageResizer } from '@/types/services';
 import { assertNotAborted } from './buildErrors';
 import type { ExportRequest } from './exportTypes';
 
-/** About 280 dpi at four photos per page. */
+/** The maximum gives about 270 dpi at four photos per page. */
 const LONG_EDGE_PX = { max: 1000, min: 240 };
 const JPEG_QUALITY = 0.7;
 /** Android loads the HTML as a data URL of at most 20 MiB, which encodes each photo twice. */

@@ -13,7 +13,7 @@ import { getInstrumentName } from './values';
 import { createVocChartSection } from './vocChart';
 
 export function createMeasurementSections(context: ReportContext): Block[] {
-  const { details, assessments, localization } = context;
+  const { assessments, localization } = context;
   const { t } = localization;
   const title = getSectionTitle('measurements', localization);
   const conditions = createConditions(context);
