@@ -19,7 +19,6 @@ const ICONS: Icon[] = [
   { path: 'assets/images/adaptive-icon.png', sizePx: 1024, markScale: 0.54, color: accent },
   { path: 'assets/images/monochrome-icon.png', sizePx: 1024, markScale: 0.54, color: text },
   { path: 'assets/images/splash-icon.png', sizePx: 1024, markScale: 1, color: accent },
-  { path: 'dev/favicon.png', sizePx: 96, markScale: 0.9, color: accent, background },
 ];
 
 /** The check mark is cut out of the disc, because a monochrome icon uses only the alpha channel. */
