@@ -12,7 +12,11 @@ function restrictImports(files, directories, packages = []) {
   const patterns = [
     { group: [...localPatterns, ...packages], message: 'See the layers in docs/architecture.md.' },
     { group: ['../*'], message: 'Import from another directory with the @/ alias.' },
-    { regex: '^lucide-react-native$', message: 'Import icons from @/constants/icons.' },
+    {
+      regex: '^lucide-react-native$',
+      allowTypeImports: true,
+      message: 'Import icons from @/constants/icons.',
+    },
   ];
   return { files, rules: { 'no-restricted-imports': ['error', { patterns }] } };
 }

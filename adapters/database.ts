@@ -10,7 +10,13 @@ export async function openDatabase(): Promise<SqlConnection> {
   return {
     executeScript: (sql) => database.execAsync(sql),
     async runStatement(sql, parameters = []) {
-      await database.runAsync(sql, parameters);
+      const statement = await database.prepareAsync(sql);
+      try {
+        await statement.executeAsync(parameters);
+      } finally {
+        // Finalizing a failed statement fails too. In `runAsync`, that error hides the original one.
+        await statement.finalizeAsync().catch(() => undefined);
+      }
     },
     queryRows: (sql, parameters = []) => database.getAllAsync(sql, parameters),
     close: () => database.closeAsync(),

@@ -3,6 +3,8 @@ import { Directory, File, Paths } from 'expo-file-system';
 import type { RelativePath } from '@/types/report';
 import type { FileStore } from '@/types/services';
 
+const DIRECTORIES_PER_TASK = 20;
+
 export const fileStore: FileStore = {
   getUri: (path) => getFile(path).uri,
   async getFileSize(path) {
@@ -10,7 +12,7 @@ export const fileStore: FileStore = {
     return file.exists ? file.size : null;
   },
   getFreeBytes: async () => Paths.availableDiskSpace,
-  listFiles: async (directory) => listFiles(directory),
+  listFiles,
   readBase64: async (path) => getFile(path).base64(),
   writeText: async (path, text) => prepareDestination(path).write(text),
   importFile: async (temporaryUri, path) =>
@@ -31,13 +33,21 @@ function prepareDestination(path: RelativePath): File {
 }
 
 /** Joins names instead of trimming URIs, which iOS may list under the alias `/private/var`. */
-function listFiles(directoryPath: RelativePath): RelativePath[] {
-  const directory = new Directory(Paths.document, directoryPath);
-  if (!directory.exists) return [];
-  return directory.list().flatMap((entry) => {
-    const path = `${directoryPath}/${entry.name}`;
-    return entry instanceof Directory ? listFiles(path) : [path];
-  });
+async function listFiles(rootPath: RelativePath): Promise<RelativePath[]> {
+  const filePaths: RelativePath[] = [];
+  const directoryPaths = [rootPath];
+  // Subdirectories are appended while the loop runs.
+  for (const [index, directoryPath] of directoryPaths.entries()) {
+    // Listing is synchronous. Yielding keeps the screen responsive with thousands of reports.
+    if ((index + 1) % DIRECTORIES_PER_TASK === 0)
+      await new Promise((resolve) => setTimeout(resolve));
+    const directory = new Directory(Paths.document, directoryPath);
+    for (const entry of directory.exists ? directory.list() : []) {
+      const paths = entry instanceof Directory ? directoryPaths : filePaths;
+      paths.push(`${directoryPath}/${entry.name}`);
+    }
+  }
+  return filePaths;
 }
 
 function deleteIfExists(entry: File | Directory): void {

@@ -1,3 +1,5 @@
+import type { TextStyle } from 'react-native';
+
 /** Colours of the black frame: screen background, header, footer and tab bar. */
 export const frameColors = {
   background: '#000000',
@@ -63,7 +65,12 @@ export const fonts = {
 export const typography = {
   display: { fontFamily: fonts.bold, fontSize: 24, lineHeight: 30 },
   header: { fontFamily: fonts.semiBold, fontSize: 20, lineHeight: 26 },
-  reading: { fontFamily: fonts.semiBold, fontSize: 19, lineHeight: 24 },
+  reading: {
+    fontFamily: fonts.semiBold,
+    fontSize: 19,
+    lineHeight: 24,
+    fontVariant: ['tabular-nums'],
+  },
   title: { fontFamily: fonts.semiBold, fontSize: 17, lineHeight: 22 },
   button: { fontFamily: fonts.semiBold, fontSize: 16, lineHeight: 20 },
   strong: { fontFamily: fonts.semiBold, fontSize: 15, lineHeight: 21 },
@@ -72,7 +79,7 @@ export const typography = {
   detail: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },
   badge: { fontFamily: fonts.semiBold, fontSize: 12, lineHeight: 16 },
   caption: { fontFamily: fonts.regular, fontSize: 12, lineHeight: 16 },
-} as const;
+} satisfies Record<string, TextStyle>;
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 export const radii = { control: 8, card: 12, dialog: 16, round: 999 } as const;

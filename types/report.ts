@@ -150,3 +150,9 @@ export interface ReportDetails {
   strings: StringMeasurement[];
   signatures: Signature[];
 }
+
+/** The rows from which string checks and defects are derived. */
+export type Findings = Pick<
+  ReportDetails,
+  'moduleSpecs' | 'inverters' | 'checklistItems' | 'strings'
+>;

@@ -5,3 +5,13 @@ export function joinParts(parts: (string | null | false)[], separator = ' · '):
     .filter((part) => part !== '')
     .join(separator);
 }
+
+/** Counts code points, so that an emoji is not two characters. */
+export function countCharacters(text: string): number {
+  return Array.from(text).length;
+}
+
+/** iOS inserts U+FFFC while dictated text is still being recognised. */
+export function removeDictationPlaceholders(text: string): string {
+  return text.replace(/\uFFFC/g, '');
+}

@@ -2,7 +2,8 @@ import { openDatabaseAsync } from 'expo-sqlite';
 
 import { openDatabase } from '@/adapters/database';
 
-const mockDatabase = { runAsync: jest.fn(), getAllAsync: jest.fn() };
+const mockStatement = { executeAsync: jest.fn(), finalizeAsync: jest.fn(async () => undefined) };
+const mockDatabase = { prepareAsync: jest.fn(async () => mockStatement), getAllAsync: jest.fn() };
 jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn(async () => mockDatabase) }));
 
 test('opens a new connection instead of a cached one', async () => {
@@ -13,7 +14,15 @@ test('opens a new connection instead of a cached one', async () => {
 test('binds the parameters of a statement', async () => {
   const connection = await openDatabase();
   await connection.runStatement('DELETE FROM reports WHERE id = ?', ['a']);
-  expect(mockDatabase.runAsync).toHaveBeenCalledWith('DELETE FROM reports WHERE id = ?', ['a']);
+  expect(mockDatabase.prepareAsync).toHaveBeenCalledWith('DELETE FROM reports WHERE id = ?');
+  expect(mockStatement.executeAsync).toHaveBeenCalledWith(['a']);
+});
+
+test('rejects with the error of the statement when finalizing fails too', async () => {
+  mockStatement.executeAsync.mockRejectedValueOnce(new Error('report_locked'));
+  mockStatement.finalizeAsync.mockRejectedValueOnce(new Error('Error finalizing statement'));
+  const connection = await openDatabase();
+  await expect(connection.runStatement('DELETE FROM strings')).rejects.toThrow('report_locked');
 });
 
 test('binds an empty list for a query without parameters', async () => {

@@ -9,6 +9,8 @@ import { PhoneFrame } from './PhoneFrame';
 import { SingleTabGuard } from './SingleTabGuard';
 
 const MIN_FRAMED_WIDTH_PX = 700;
+/** On a phone, a multiline input grows with its text and no input has a focus ring. */
+const NATIVE_INPUT_STYLES = 'textarea { field-sizing: content } input { outline: none }';
 
 export function PreviewPage({ children }: { children: ReactNode }) {
   const isFramed = useWindowDimensions().width >= MIN_FRAMED_WIDTH_PX;
@@ -21,6 +23,7 @@ export function PreviewPage({ children }: { children: ReactNode }) {
 
   return (
     <View style={[styles.page, isFramed && styles.framedPage]}>
+      <style>{NATIVE_INPUT_STYLES}</style>
       {areFontsLoaded && (
         <SingleTabGuard>
           <PhoneFrame isVisible={isFramed}>{children}</PhoneFrame>

@@ -1,5 +1,5 @@
 import { findMissingStringFields } from '@/domain/workflow/requiredFields';
-import type { ModuleSpec, ReportDetails, StringMeasurement } from '@/types/report';
+import type { Findings, ModuleSpec, StringMeasurement } from '@/types/report';
 
 import { evaluateString, type StringEvaluation } from './evaluateString';
 
@@ -17,11 +17,16 @@ export function assessString(
   measurement: StringMeasurement,
 ): StringAssessment {
   const evaluation = evaluateString(moduleSpec, measurement);
-  return { measurement, moduleSpec, evaluation, status: getStringStatus(measurement, evaluation) };
+  return {
+    measurement,
+    moduleSpec,
+    evaluation,
+    status: getStringStatus(moduleSpec, measurement, evaluation),
+  };
 }
 
 /** Assesses every string, ordered by inverter, then MPPT, then creation. */
-export function assessStrings(details: ReportDetails): StringAssessment[] {
+export function assessStrings(details: Findings): StringAssessment[] {
   return sortStrings(details).map((measurement) =>
     assessString(getModuleSpec(details, measurement), measurement),
   );
@@ -33,7 +38,7 @@ export function countStringStatuses(assessments: StringAssessment[]): Record<Str
   return counts;
 }
 
-export function sortStrings({ inverters, strings }: ReportDetails): StringMeasurement[] {
+export function sortStrings({ inverters, strings }: Findings): StringMeasurement[] {
   const inverterIndexes = new Map(inverters.map(({ id }, index) => [id, index]));
   const getInverterIndex = ({ inverterId }: StringMeasurement) =>
     inverterIndexes.get(inverterId) ?? inverters.length;
@@ -46,7 +51,7 @@ export function sortStrings({ inverters, strings }: ReportDetails): StringMeasur
 }
 
 export function getModuleSpec(
-  { moduleSpecs }: ReportDetails,
+  { moduleSpecs }: Findings,
   { id, moduleSpecId }: StringMeasurement,
 ): ModuleSpec {
   const moduleSpec = moduleSpecs.find((candidate) => candidate.id === moduleSpecId);
@@ -55,10 +60,12 @@ export function getModuleSpec(
 }
 
 function getStringStatus(
+  moduleSpec: ModuleSpec,
   measurement: StringMeasurement,
   { flags, voc, isc, isIrradianceTooLow }: StringEvaluation,
 ): StringStatus {
   if (flags.length > 0) return 'flagged';
-  const isCompared = voc.status === 'ok' && (isc.status === 'ok' || isIrradianceTooLow);
+  const isIscSettled = isc.status === 'ok' || (isIrradianceTooLow && moduleSpec.iscStcA !== null);
+  const isCompared = voc.status === 'ok' && isIscSettled;
   return isCompared && findMissingStringFields(measurement).length === 0 ? 'ok' : 'open';
 }

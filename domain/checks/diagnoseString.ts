@@ -3,7 +3,7 @@ import type { ModuleSpec, StringMeasurement, TestVoltage } from '@/types/report'
 
 import { checkVoc, evaluateString, type DeviationCheck } from './evaluateString';
 import { computeSystemVoltageV, recommendTestVoltage } from './testVoltage';
-import { computeDeviationPct, exceedsTolerance } from './tolerance';
+import { computeDeviationPct, exceedsTolerance, removeRoundingError } from './tolerance';
 
 /** A likely cause, shown on screen. A hint never sets or clears a flag. */
 export type StringHint =
@@ -60,15 +60,18 @@ function diagnoseVoc(
 ): StringHint | null {
   if (voc.status !== 'flagged' || moduleCount === null) return null;
 
-  // Rounded to microvolts, so that exactly 0.4 V or 1.1 V per module counts as inside the range.
-  const moduleVoltageV = Number((voc.measured / moduleCount).toFixed(6));
+  const moduleVoltageV = removeRoundingError(voc.measured / moduleCount);
   if (moduleVoltageV >= OPTIMIZER_VOLTAGE_V.min && moduleVoltageV <= OPTIMIZER_VOLTAGE_V.max) {
     return { kind: 'optimizer_voltage' };
   }
 
   const vocRatio = computeVocRatio(voc.measured, voc.expected, irradianceWm2);
   const isIrradianceLow = irradianceWm2 !== null && irradianceWm2 < LOW_IRRADIANCE_WM2;
-  if (voc.deviationPct < 0 && isIrradianceLow && vocRatio >= MIN_INTACT_VOC_RATIO) {
+  if (
+    voc.deviationPct < 0 &&
+    isIrradianceLow &&
+    removeRoundingError(vocRatio) >= MIN_INTACT_VOC_RATIO
+  ) {
     return { kind: 'low_irradiance', irradianceWm2 };
   }
 
@@ -96,7 +99,7 @@ function compareWithPeers(
   if (peerMedianVocRatio === null) return null;
 
   const moduleShortfall = (1 - vocRatio / peerMedianVocRatio) * measurement.moduleCount;
-  return moduleShortfall >= MIN_MODULE_SHORTFALL
+  return removeRoundingError(moduleShortfall) >= MIN_MODULE_SHORTFALL
     ? { kind: 'below_peer_strings', moduleShortfall }
     : null;
 }

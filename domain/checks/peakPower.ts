@@ -1,7 +1,7 @@
 import { PEAK_POWER_TOLERANCE_PCT } from '@/constants/checkLimits';
 import type { ModuleSpec } from '@/types/report';
 
-import { computeDeviationPct, exceedsTolerance } from './tolerance';
+import { computeDeviationPct, exceedsTolerance, removeRoundingError } from './tolerance';
 
 export interface PeakPowerCheck {
   computedKwp: number;
@@ -21,8 +21,7 @@ export function checkPeakPower(
     if (pmaxW === null || quantity === null) return null;
     totalW += pmaxW * quantity;
   }
-  // Six decimals remove binary rounding noise and keep milliwatts.
-  const computedKwp = Number((totalW / 1000).toFixed(6));
+  const computedKwp = removeRoundingError(totalW / 1000);
 
   if (enteredKwp === null) return { computedKwp, deviationPct: null, hasWarning: false };
   if (enteredKwp === 0) return { computedKwp, deviationPct: null, hasWarning: computedKwp > 0 };

@@ -1,5 +1,7 @@
 import type { ModuleSpec, TestVoltage } from '@/types/report';
 
+import { removeRoundingError } from './tolerance';
+
 const SYSTEM_VOLTAGE_FACTOR = 1.25;
 
 export function computeSystemVoltageV(
@@ -7,7 +9,7 @@ export function computeSystemVoltageV(
   moduleCount: number | null,
 ): number | null {
   if (vocStcV === null || moduleCount === null) return null;
-  return moduleCount * vocStcV * SYSTEM_VOLTAGE_FACTOR;
+  return removeRoundingError(moduleCount * vocStcV * SYSTEM_VOLTAGE_FACTOR);
 }
 
 export function recommendTestVoltage(

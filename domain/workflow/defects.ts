@@ -1,6 +1,6 @@
 import { assessStrings, type StringAssessment } from '@/domain/checks/assessStrings';
 import type { StringFlag } from '@/domain/checks/evaluateString';
-import type { ChecklistItem, Report, ReportDetails } from '@/types/report';
+import type { ChecklistItem, Findings, Report } from '@/types/report';
 
 import { sortChecklistItems } from './checklist';
 
@@ -10,7 +10,7 @@ export type Defect =
   | { kind: 'string'; key: string; assessment: StringAssessment; flag: StringFlag };
 
 /** One defect per failed item, then one per flag of each string. */
-export function findDefects(details: ReportDetails): Defect[] {
+export function findDefects(details: Findings): Defect[] {
   const itemDefects = sortChecklistItems(details.checklistItems)
     .filter(({ verdict }) => verdict === 'fail')
     .map((item): Defect => ({ kind: 'checklist_item', key: `item:${item.id}`, item }));

@@ -15,3 +15,7 @@ export function pickInstrument(source: Instrument): Instrument {
 export function isInstrumentBlank(source: Instrument): boolean {
   return Object.values(pickInstrument(source)).every(isBlank);
 }
+
+export function isSameInstrument(left: Instrument, right: Instrument): boolean {
+  return JSON.stringify(pickInstrument(left)) === JSON.stringify(pickInstrument(right));
+}

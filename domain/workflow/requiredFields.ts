@@ -9,7 +9,7 @@ const SYSTEM_FIELDS = [
   'peakPowerKwp',
 ] as const;
 const INSTRUMENT_FIELDS = ['instrumentMake', 'instrumentModel'] as const;
-const MODULE_FIELDS = [
+export const MODULE_FIELDS = [
   'manufacturer',
   'model',
   'pmaxW',
@@ -18,7 +18,13 @@ const MODULE_FIELDS = [
   'iscStcA',
   'betaVocPctPerK',
 ] as const;
-const INVERTER_FIELDS = ['manufacturer', 'model', 'serial', 'ratedAcKw', 'mpptCount'] as const;
+export const INVERTER_FIELDS = [
+  'manufacturer',
+  'model',
+  'serial',
+  'ratedAcKw',
+  'mpptCount',
+] as const;
 const STRING_FIELDS = [
   'label',
   'moduleCount',

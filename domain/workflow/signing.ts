@@ -1,25 +1,24 @@
-import type { ChecklistItem, ReportDetails } from '@/types/report';
+import type { ReportDetails, SignatureRole } from '@/types/report';
 
-import { sortChecklistItems } from './checklist';
-import { findDefects, getOverrideStatus } from './defects';
+import {
+  findMissingMeasurements,
+  findMissingResult,
+  findMissingSystemData,
+  findMissingVerdicts,
+  type MissingEntry,
+} from './missingEntries';
 
-export type SigningBlocker =
-  | { kind: 'item_unset'; item: ChecklistItem }
-  | { kind: 'no_strings' }
-  | { kind: 'no_result' }
-  | { kind: 'override_unconfirmed' };
+export const SIGNATURE_ROLES: SignatureRole[] = ['inspector', 'customer'];
 
-export function findSigningBlockers(details: ReportDetails): SigningBlocker[] {
-  const blockers: SigningBlocker[] = [];
-  if (details.strings.length === 0) blockers.push({ kind: 'no_strings' });
-  if (details.report.result === 'none') blockers.push({ kind: 'no_result' });
-  if (getOverrideStatus(details.report, findDefects(details)) === 'unconfirmed') {
-    blockers.push({ kind: 'override_unconfirmed' });
-  }
-  for (const item of sortChecklistItems(details.checklistItems)) {
-    if (item.verdict === 'unset') blockers.push({ kind: 'item_unset', item });
-  }
-  return blockers;
+export function findSigningBlockers(details: ReportDetails): MissingEntry[] {
+  const stringBlockers: MissingEntry[] =
+    details.strings.length === 0 ? [{ kind: 'no_strings' }] : [];
+  return [...stringBlockers, ...findMissingResult(details), ...findMissingVerdicts(details)];
+}
+
+/** Required entries that do not block signing. The PDF prints them as "not recorded". */
+export function findUnrecordedEntries(details: ReportDetails): MissingEntry[] {
+  return [...findMissingSystemData(details), ...findMissingMeasurements(details)];
 }
 
 /** The first signature locks the content, so that both people sign the same report. */

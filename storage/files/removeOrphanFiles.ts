@@ -9,8 +9,8 @@ import type { SqlExecutor } from '@/types/services';
 import { discardFiles } from './fileOperations';
 
 /**
- * Lists the files first, so that a file written later is no candidate. Reads the references in the
- * file queue, so that a listed file that was still being added has its reference by then.
+ * Lists the files first and then reads the references in the file queue, so that a listed file
+ * that was still being added has its reference by then.
  */
 export async function removeOrphanFiles(context: StorageContext): Promise<void> {
   const { database, fileStore, keyValueStore } = context;

@@ -1,0 +1,62 @@
+import { useMutation } from '@tanstack/react-query';
+
+import { useAutosaveQueue } from '@/contexts/SaveStatusContext';
+import { useServices } from '@/contexts/ServicesContext';
+
+import { useErrorDialog } from './useErrorDialog';
+import { useReportCache } from './useReport';
+
+export function useAddPhoto(reportId: string, checklistItemId: string) {
+  const { storage, haptics } = useServices();
+  const autosaveQueue = useAutosaveQueue();
+  const cache = useReportCache(reportId);
+  return useMutation({
+    mutationFn: async (capturePhoto: () => Promise<string>) => {
+      // The check item may still be waiting in the queue.
+      await autosaveQueue.flush();
+      return storage.reports.addPhoto(reportId, checklistItemId, await capturePhoto());
+    },
+    onSuccess: (photo) => {
+      haptics.signalSuccess();
+      cache.updateDetails((details) => ({ ...details, photos: [...details.photos, photo] }));
+    },
+    onError: () => haptics.signalWarning(),
+  });
+}
+
+export function useDeletePhoto(reportId: string, onDeleted: () => void) {
+  const { storage } = useServices();
+  const cache = useReportCache(reportId);
+  const showError = useErrorDialog();
+  return useMutation({
+    mutationFn: (photoId: string) => storage.reports.deletePhoto(photoId),
+    onSuccess: (_, photoId) => {
+      onDeleted();
+      cache.updateDetails((details) => ({
+        ...details,
+        photos: details.photos.filter(({ id }) => id !== photoId),
+      }));
+    },
+    onError: (error) => showError('deletePhoto', error),
+  });
+}
+
+export function useDeleteChecklistItem(reportId: string) {
+  const { storage } = useServices();
+  const autosaveQueue = useAutosaveQueue();
+  const cache = useReportCache(reportId);
+  const showError = useErrorDialog();
+  return useMutation({
+    mutationFn: async (itemId: string) => {
+      await autosaveQueue.flush();
+      await storage.reports.deleteChecklistItem(itemId);
+    },
+    onSuccess: (_, itemId) =>
+      cache.updateDetails((details) => ({
+        ...details,
+        checklistItems: details.checklistItems.filter(({ id }) => id !== itemId),
+        photos: details.photos.filter(({ checklistItemId }) => checklistItemId !== itemId),
+      })),
+    onError: (error) => showError('deleteItem', error),
+  });
+}
