@@ -1,0 +1,23 @@
+import { useContext, useEffect, type RefObject } from 'react';
+import type { TextInput } from 'react-native';
+
+import { FormContext } from './FormContext';
+
+/** Registers an input with its form, and returns the props of its return key. */
+export function useFieldOrder(name: string, inputRef: RefObject<TextInput | null>) {
+  const registry = useContext(FormContext);
+
+  useEffect(() => {
+    registry?.inputs.set(name, { focus: () => inputRef.current?.focus() });
+    return () => void registry?.inputs.delete(name);
+  }, [inputRef, name, registry]);
+
+  const index = registry?.fieldOrder.indexOf(name) ?? -1;
+  const nextName = index === -1 ? undefined : registry?.fieldOrder[index + 1];
+  if (nextName === undefined) return { returnKeyType: 'done' } as const;
+  return {
+    returnKeyType: 'next',
+    submitBehavior: 'submit',
+    onSubmitEditing: () => registry?.inputs.get(nextName)?.focus(),
+  } as const;
+}

@@ -1,0 +1,79 @@
+import { FlashList } from '@shopify/flash-list';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { PlusIcon, SearchXIcon } from '@/constants/icons';
+import { frameColors, radii, spacing } from '@/constants/theme';
+import { searchReports } from '@/domain/searchReports';
+import type { ReportSummary } from '@/types/report';
+import type { ReportActions } from '@/utils/hooks/useReportActions';
+
+import { SearchField } from './SearchField';
+import { SwipeableReportCard } from './SwipeableReportCard';
+
+interface ReportListProps {
+  reports: ReportSummary[];
+  actions: ReportActions;
+}
+
+/** With an anchor, a new report would be inserted out of view above the first card. */
+const WITHOUT_SCROLL_ANCHOR = { disabled: true };
+
+export function ReportList({ reports, actions }: ReportListProps) {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+  const deferredQuery = useDeferredValue(query);
+  const matches = useMemo(() => searchReports(reports, deferredQuery), [reports, deferredQuery]);
+  const renderItem = useCallback(
+    ({ item }: { item: ReportSummary }) => <SwipeableReportCard report={item} actions={actions} />,
+    [actions],
+  );
+
+  return (
+    <>
+      <SearchField query={query} onChangeQuery={setQuery} />
+      {matches.length === 0 ? (
+        <EmptyState
+          icon={SearchXIcon}
+          title={t('search.noMatch.title')}
+          message={t('search.noMatch.message')}
+        >
+          <Button variant="frame" label={t('search.showAll')} onPress={() => setQuery('')} />
+        </EmptyState>
+      ) : (
+        <FlashList
+          data={matches}
+          renderItem={renderItem}
+          keyExtractor={({ id }) => id}
+          maintainVisibleContentPosition={WITHOUT_SCROLL_ANCHOR}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          contentContainerStyle={styles.list}
+        />
+      )}
+      <View style={styles.floatingAction}>
+        <Button
+          label={t('reports.new')}
+          icon={PlusIcon}
+          onPress={actions.createReport}
+          style={styles.floatingButton}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingBottom: 88 },
+  floatingAction: {
+    position: 'absolute',
+    right: spacing.lg,
+    bottom: spacing.lg,
+    borderRadius: radii.dialog,
+    boxShadow: `0 2px 12px ${frameColors.backdrop}`,
+  },
+  floatingButton: { minHeight: 56, paddingHorizontal: spacing.xs, borderRadius: radii.dialog },
+});
