@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
-import Animated, { FadeIn } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { XIcon } from '@/constants/icons';
@@ -19,6 +19,8 @@ interface SheetProps {
   footer?: ReactNode;
   children: ReactNode;
 }
+
+const FADE_DURATION_MS = 150;
 
 /** A bottom sheet that is open while it is mounted. */
 export function Sheet(props: SheetProps) {
@@ -36,14 +38,14 @@ export function Sheet(props: SheetProps) {
 export function SheetPanel({ title, onDismiss, footer, children }: SheetProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const fadeInStyle = useFadeIn();
   useBackButton(onDismiss);
 
   return (
     <Animated.View
-      entering={FadeIn.duration(150)}
       accessibilityViewIsModal
       onAccessibilityEscape={onDismiss}
-      style={styles.overlay}
+      style={[styles.overlay, fadeInStyle]}
     >
       <KeyboardAvoidingView
         behavior="padding"
@@ -75,6 +77,13 @@ export function SheetPanel({ title, onDismiss, footer, children }: SheetProps) {
       </KeyboardAvoidingView>
     </Animated.View>
   );
+}
+
+/** Reanimated skips the transition when the phone is set to reduce motion. */
+function useFadeIn() {
+  const opacity = useSharedValue(0);
+  useEffect(() => opacity.set(withTiming(1, { duration: FADE_DURATION_MS })), [opacity]);
+  return useAnimatedStyle(() => ({ opacity: opacity.get() }));
 }
 
 function useBackButton(onBack: () => void) {

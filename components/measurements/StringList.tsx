@@ -16,6 +16,7 @@ import { joinParts } from '@/utils/text';
 
 import { ConditionsCard } from './ConditionsCard';
 import { InverterActions } from './InverterActions';
+import { NoStringsCard } from './NoStringsCard';
 import { countGridColumns, StringGridRow, StringGridTitle } from './StringGrid';
 import { createStringListRows, type StringListRow } from './stringListRows';
 import { StringSetupSheet } from './StringSetupSheet';
@@ -43,6 +44,8 @@ export function StringList({ details }: ReportProps) {
     switch (row.kind) {
       case 'conditions':
         return <ConditionsCard report={details.report} />;
+      case 'empty':
+        return <NoStringsCard />;
       case 'grid_title':
         return <StringGridTitle assessments={assessments} />;
       case 'grid':

@@ -4,7 +4,7 @@ import type { Inverter, ReportDetails } from '@/types/report';
 
 /** Cards are split into rows, so that the list renders only what is on screen. */
 export type StringListRow = { key: string } & (
-  | { kind: 'conditions' | 'grid_title' | 'warnings' }
+  | { kind: 'conditions' | 'empty' | 'grid_title' | 'warnings' }
   | { kind: 'grid'; assessments: StringAssessment[]; isLast: boolean }
   | { kind: 'title'; inverter: Inverter; inverterNumber: number; mppt?: number }
   | { kind: 'string'; assessment: StringAssessment; isFirst: boolean; isLast: boolean }
@@ -18,7 +18,7 @@ export function createStringListRows(
   columnCount: number,
 ): StringListRow[] {
   const rows: StringListRow[] = [{ kind: 'conditions', key: 'conditions' }];
-  if (assessments.length > 0) rows.push({ kind: 'grid_title', key: 'grid_title' });
+  rows.push({ kind: assessments.length > 0 ? 'grid_title' : 'empty', key: 'summary' });
   for (let start = 0; start < assessments.length; start += columnCount) {
     const end = start + columnCount;
     rows.push({
