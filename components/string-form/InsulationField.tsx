@@ -8,7 +8,7 @@ import { ReadOnlyContext } from '@/components/form/FormContext';
 import { ReadOnlyField } from '@/components/form/ReadOnlyField';
 import { useNumberInput } from '@/components/form/useNumberInput';
 import { Touchable } from '@/components/Touchable';
-import { cardColors, radii, sizes, solidColors } from '@/constants/theme';
+import { cardColors, radii, solidColors, spacing } from '@/constants/theme';
 import { useLocalization } from '@/contexts/LocalizationContext';
 import type { StringChanges } from '@/domain/editing/dependentEdits';
 
@@ -94,8 +94,8 @@ function OverRangeToggle({
       onPress={onPress}
       style={[styles.toggle, isOn && styles.toggleOn]}
     >
-      <AppText variant="reading" color={isOn ? cardColors.background : cardColors.secondaryText}>
-        {'>'}
+      <AppText variant="strong" color={isOn ? cardColors.background : cardColors.secondaryText}>
+        {t('insulation.overRangeShort')}
       </AppText>
     </Touchable>
   );
@@ -103,7 +103,7 @@ function OverRangeToggle({
 
 const styles = StyleSheet.create({
   toggle: {
-    minWidth: sizes.control,
+    paddingHorizontal: spacing.md,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.control,
