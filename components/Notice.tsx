@@ -1,4 +1,10 @@
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 import type { LucideIcon } from '@/constants/icons';
 import { fonts, radii, sizes, spacing, type ColorPair } from '@/constants/theme';
@@ -11,22 +17,43 @@ export interface NoticeProps {
   icon: LucideIcon;
   message: string;
   action?: { label: string; onPress(): void };
+  maxFontScale?: number;
   style?: StyleProp<ViewStyle>;
 }
 
+/** With less room than this for the message, the action moves below it. */
+const MIN_MESSAGE_WIDTH = 140;
+const MAX_ACTION_WIDTH = 124;
+
 /** A tinted message with an optional action. */
-export function Notice({ colors, icon: Icon, message, action, style }: NoticeProps) {
+export function Notice({
+  colors,
+  icon: Icon,
+  message,
+  action,
+  maxFontScale = 2,
+  style,
+}: NoticeProps) {
+  const fontScale = Math.min(useWindowDimensions().fontScale, maxFontScale);
+  const textProps = {
+    variant: 'label',
+    color: colors.text,
+    maxFontSizeMultiplier: maxFontScale,
+  } as const;
   return (
     <View aria-live="polite" style={[styles.notice, { backgroundColor: colors.fill }, style]}>
-      <View style={styles.message}>
+      <View style={[styles.message, { flexBasis: MIN_MESSAGE_WIDTH * fontScale }]}>
         <Icon size={18} color={colors.text} />
-        <AppText variant="label" color={colors.text} style={styles.text}>
+        <AppText {...textProps} style={styles.text}>
           {message}
         </AppText>
       </View>
       {action && (
-        <Touchable onPress={() => action.onPress()} style={styles.action}>
-          <AppText variant="label" color={colors.text} style={styles.actionLabel}>
+        <Touchable
+          onPress={() => action.onPress()}
+          style={[styles.action, { maxWidth: MAX_ACTION_WIDTH * fontScale }]}
+        >
+          <AppText {...textProps} style={styles.actionLabel}>
             {action.label}
           </AppText>
         </Touchable>
@@ -38,18 +65,21 @@ export function Notice({ colors, icon: Icon, message, action, style }: NoticePro
 const styles = StyleSheet.create({
   notice: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.md,
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
     paddingHorizontal: spacing.md,
     borderRadius: radii.control,
   },
-  message: { flex: 1, flexDirection: 'row', gap: spacing.sm, paddingVertical: 10 },
-  text: { flex: 1 },
-  action: {
-    minHeight: sizes.touchTarget,
-    minWidth: sizes.touchTarget,
-    maxWidth: '45%',
-    justifyContent: 'center',
+  message: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingVertical: 10,
   },
+  text: { flex: 1 },
+  action: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, justifyContent: 'center' },
   actionLabel: { fontFamily: fonts.bold, textDecorationLine: 'underline', textAlign: 'right' },
 });

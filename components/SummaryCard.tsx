@@ -34,7 +34,7 @@ export function SummaryCard({
         <AppText variant="strong" color={frameColors.text} numberOfLines={2}>
           {title}
         </AppText>
-        <AppText variant="detail" color={detailColor} numberOfLines={2}>
+        <AppText variant="detail" color={detailColor} numberOfLines={4}>
           {detail}
         </AppText>
       </View>

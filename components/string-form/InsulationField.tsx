@@ -94,7 +94,11 @@ function OverRangeToggle({
       onPress={onPress}
       style={[styles.toggle, isOn && styles.toggleOn]}
     >
-      <AppText variant="strong" color={isOn ? cardColors.background : cardColors.secondaryText}>
+      <AppText
+        variant="strong"
+        maxFontSizeMultiplier={1.2}
+        color={isOn ? cardColors.background : cardColors.secondaryText}
+      >
         {t('insulation.overRangeShort')}
       </AppText>
     </Touchable>

@@ -9,8 +9,9 @@ import { PhoneFrame } from './PhoneFrame';
 import { SingleTabGuard } from './SingleTabGuard';
 
 const MIN_FRAMED_WIDTH_PX = 700;
-/** On a phone, a multiline input grows with its text and no input has a focus ring. */
-const NATIVE_INPUT_STYLES = 'textarea { field-sizing: content } input { outline: none }';
+/** As on a phone: multiline inputs grow, inputs have no focus ring, and icons do not shrink. */
+const NATIVE_STYLES =
+  'textarea { field-sizing: content } input { outline: none } svg { flex-shrink: 0 }';
 
 export function PreviewPage({ children }: { children: ReactNode }) {
   const isFramed = useWindowDimensions().width >= MIN_FRAMED_WIDTH_PX;
@@ -23,7 +24,7 @@ export function PreviewPage({ children }: { children: ReactNode }) {
 
   return (
     <View style={[styles.page, isFramed && styles.framedPage]}>
-      <style>{NATIVE_INPUT_STYLES}</style>
+      <style>{NATIVE_STYLES}</style>
       {areFontsLoaded && (
         <SingleTabGuard>
           <PhoneFrame isVisible={isFramed}>{children}</PhoneFrame>
