@@ -9,6 +9,7 @@ describe('assessString', () => {
     ['open', 'a required field is missing', { insNegMOhm: null }, {}],
     ['open', 'Isc is missing in weak light', { irradianceWm2: 300, iscA: null }, {}],
     ['open', 'module data is missing', {}, { iscStcA: null }],
+    ['open', 'iscStcA is missing in weak light', { irradianceWm2: 300 }, { iscStcA: null }],
     ['flagged', 'a check fails', { vocV: 300 }, {}],
     ['flagged', 'a check fails and a field is missing', { polarityOk: false, vocV: null }, {}],
   ])('is %s when %s', (status, _description, stringChanges, moduleChanges) => {

@@ -95,6 +95,10 @@ describe('below_peer_strings', () => {
     expect(getHintKinds({ moduleCount: 25, vocV: 976 }, [{}])).toEqual(['below_peer_strings']);
   });
 
+  it('appears at exactly 0.6 of 13 modules, which floating point computes as slightly less', () => {
+    expect(getHintKinds({ moduleCount: 13, vocV: 496 }, [{}])).toEqual(['below_peer_strings']);
+  });
+
   it.each([
     ['the shortfall is below 0.6 modules', { moduleCount: 25, vocV: 977 }, [{}]],
     ['there are no peers', SHORT_STRING, []],
