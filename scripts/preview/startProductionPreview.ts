@@ -1,0 +1,22 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import { runExpo } from '../release/runExpo';
+import { servePreview, type PreviewServer } from './servePreview';
+
+const DEV_DIRECTORY = path.resolve(__dirname, '../../dev');
+
+/** Builds the preview for production and serves it. `port` 0 selects a free port. */
+export async function startProductionPreview(port = 0): Promise<PreviewServer> {
+  const exportDirectory = await mkdtemp(path.join(tmpdir(), 'helioproof-preview-'));
+  const removeExport = () => rm(exportDirectory, { recursive: true, force: true });
+  try {
+    runExpo(['export', DEV_DIRECTORY, '--platform', 'web', '--output-dir', exportDirectory]);
+    const server = await servePreview(exportDirectory, port);
+    return { url: server.url, close: () => server.close().finally(removeExport) };
+  } catch (error) {
+    await removeExport();
+    throw error;
+  }
+}
