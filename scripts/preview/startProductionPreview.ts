@@ -12,7 +12,7 @@ export async function startProductionPreview(port = 0): Promise<PreviewServer> {
   const exportDirectory = await mkdtemp(path.join(tmpdir(), 'helioproof-preview-'));
   const removeExport = () => rm(exportDirectory, { recursive: true, force: true });
   try {
-    runExpo(['export', DEV_DIRECTORY, '--platform', 'web', '--output-dir', exportDirectory]);
+    runExpo(['export', '--platform', 'web', '--output-dir', exportDirectory, DEV_DIRECTORY]);
     const server = await servePreview(exportDirectory, port);
     return { url: server.url, close: () => server.close().finally(removeExport) };
   } catch (error) {
