@@ -32,13 +32,11 @@ export { default as FlashlightOffIcon } from 'lucide-react-native/icons/flashlig
 export { default as FolderDownIcon } from 'lucide-react-native/icons/folder-down';
 export { default as GaugeIcon } from 'lucide-react-native/icons/gauge';
 export { default as Grid2x2PlusIcon } from 'lucide-react-native/icons/grid-2x2-plus';
-export { default as HardDriveIcon } from 'lucide-react-native/icons/hard-drive';
 export { default as ImageOffIcon } from 'lucide-react-native/icons/image-off';
 export { default as ImagePlusIcon } from 'lucide-react-native/icons/image-plus';
 export { default as InfoIcon } from 'lucide-react-native/icons/info';
 export { default as LightbulbIcon } from 'lucide-react-native/icons/lightbulb';
 export { default as LockIcon } from 'lucide-react-native/icons/lock';
-export { default as LockOpenIcon } from 'lucide-react-native/icons/lock-open';
 export { default as MailIcon } from 'lucide-react-native/icons/mail';
 export { default as MapPinIcon } from 'lucide-react-native/icons/map-pin';
 export { default as MessageSquareTextIcon } from 'lucide-react-native/icons/message-square-text';

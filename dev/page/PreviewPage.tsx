@@ -8,7 +8,7 @@ import { Panel } from './Panel';
 import { PhoneFrame } from './PhoneFrame';
 import { SingleTabGuard } from './SingleTabGuard';
 
-const MIN_FRAMED_WIDTH_PX = 700;
+const MIN_FRAMED_WIDTH_PX = 900;
 /** As on a phone: multiline inputs grow, inputs have no focus ring, and icons do not shrink. */
 const NATIVE_STYLES =
   'textarea { field-sizing: content } input { outline: none } svg { flex-shrink: 0 }';

@@ -11,7 +11,7 @@ import {
   type MissingEntry,
 } from './missingEntries';
 import { isInstrumentBlank, isSameInstrument } from './profile';
-import { isBlank } from './requiredFields';
+import { findMissingStringFields, isBlank } from './requiredFields';
 import { isReportLocked, SIGNATURE_ROLES } from './signing';
 
 /** The ids are also the route names. */
@@ -64,7 +64,10 @@ export function isInspectionFinished(findings: Findings): boolean {
   return (
     findings.strings.length > 0 &&
     findings.checklistItems.every(({ verdict }) => verdict !== 'unset') &&
-    assessStrings(findings).every(({ status }) => status !== 'open')
+    assessStrings(findings).every(
+      ({ status, measurement }) =>
+        status !== 'open' && findMissingStringFields(measurement).length === 0,
+    )
   );
 }
 
