@@ -20,7 +20,16 @@ function createPhoneProject(platform) {
     ...sharedOptions,
     displayName: platform,
     preset: `jest-expo/${platform}`,
+    // expo-font imports expo-asset without declaring it. Metro also finds it among expo's packages.
+    modulePaths: ['<rootDir>/node_modules/expo/node_modules'],
+    moduleNameMapper: {
+      ...sharedOptions.moduleNameMapper,
+      // Metro uses the source too. The CommonJS build has lost its worklet directives.
+      '^react-native-gesture-handler/(ReanimatedSwipeable)$':
+        'react-native-gesture-handler/src/components/$1',
+    },
     testMatch: ['<rootDir>/__tests__/{adapters,app,components}/**/*.test.ts?(x)'],
+    testPathIgnorePatterns: platform === 'ios' ? ['\\.android\\.test\\.'] : [],
     setupFilesAfterEnv: ['<rootDir>/test/setupPhoneTests.ts'],
   };
 }

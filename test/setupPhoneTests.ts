@@ -4,3 +4,9 @@ jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+// expo-router/testing-library loads this mock, whose shared values reset on every render.
+jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
