@@ -18,4 +18,4 @@ export function AppText({ variant = 'body', color, style, ...textProps }: AppTex
   );
 }
 
-const styles = StyleSheet.create({ text: { color: cardColors.text, flexShrink: 1 } });
+const styles = StyleSheet.create({ text: { color: cardColors.text, flexShrink: 1, minWidth: 0 } });

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useId, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { LucideIcon } from '@/constants/icons';
@@ -15,13 +15,14 @@ interface CardProps {
 }
 
 export function Card({ title, icon: Icon, accessory, children }: CardProps) {
+  const titleId = useId();
   return (
-    <View role="group" aria-label={title} style={cardStyles.white}>
+    <View role="group" aria-labelledby={title && titleId} style={cardStyles.white}>
       {title !== undefined && (
         <View style={styles.header}>
           <View style={styles.heading}>
             {Icon && <Icon size={20} color={cardColors.text} />}
-            <AppText variant="title" role="heading">
+            <AppText id={titleId} variant="title" role="heading">
               {title}
             </AppText>
           </View>

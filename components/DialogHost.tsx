@@ -1,5 +1,6 @@
+import { useId } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 
 import { cardColors, radii, spacing } from '@/constants/theme';
@@ -9,18 +10,28 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 import { ButtonRow } from './ButtonRow';
 
+const MAX_WIDTH = 350;
+
 /** Shows the dialog that `showDialog` opened. */
 export function DialogHost() {
   const { t } = useTranslation();
   const { openDialog } = useDialog();
+  const titleId = useId();
+  const { width, height } = useWindowDimensions();
   if (!openDialog) return null;
 
   const { title, message, confirmLabel, cancelLabel, isDestructive, close } = openDialog;
+  // On iOS, Paper splits these between two nested views, so percentages would clip the buttons.
+  const size = { width: Math.min(MAX_WIDTH, width * 0.9), maxHeight: height * 0.8 };
   return (
     <Portal>
-      <Dialog visible onDismiss={() => close(false)} style={styles.dialog}>
-        <ScrollView role="alertdialog" aria-label={title} contentContainerStyle={styles.content}>
-          <AppText variant="header" role="heading">
+      <Dialog visible onDismiss={() => close(false)} style={[styles.dialog, size]}>
+        <ScrollView
+          role="alertdialog"
+          aria-labelledby={titleId}
+          contentContainerStyle={styles.content}
+        >
+          <AppText id={titleId} variant="header" role="heading">
             {title}
           </AppText>
           <AppText color={cardColors.secondaryText} style={styles.message}>
@@ -49,9 +60,6 @@ export function DialogHost() {
 const styles = StyleSheet.create({
   dialog: {
     alignSelf: 'center',
-    width: '88%',
-    maxWidth: 420,
-    maxHeight: '85%',
     marginHorizontal: 0,
     borderRadius: radii.dialog,
   },

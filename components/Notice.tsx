@@ -22,7 +22,7 @@ export interface NoticeProps {
 }
 
 /** With less room than this for the message, the action moves below it. */
-const MIN_MESSAGE_WIDTH = 140;
+const MIN_MESSAGE_WIDTH = 150;
 const MAX_ACTION_WIDTH = 124;
 
 /** A tinted message with an optional action. */

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useId, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -8,6 +8,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { XIcon } from '@/constants/icons';
 import { cardColors, frameColors, radii, sizes, spacing } from '@/constants/theme';
+import { useDialog } from '@/contexts/DialogContext';
+import { useOpenSheets } from '@/contexts/SheetContext';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -39,11 +41,15 @@ export function SheetPanel({ title, onDismiss, footer, children }: SheetProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const fadeInStyle = useFadeIn();
+  const titleId = useId();
+  const { openDialog } = useDialog();
+  const { registerSheet } = useOpenSheets();
+  useEffect(() => registerSheet(), [registerSheet]);
   useBackButton(onDismiss);
 
   return (
     <Animated.View
-      accessibilityViewIsModal
+      aria-hidden={openDialog !== null}
       onAccessibilityEscape={onDismiss}
       style={[styles.overlay, fadeInStyle]}
     >
@@ -60,11 +66,17 @@ export function SheetPanel({ title, onDismiss, footer, children }: SheetProps) {
         />
         <View
           role="dialog"
-          aria-label={title}
+          aria-labelledby={titleId}
           style={[styles.sheet, { paddingBottom: insets.bottom + spacing.lg }]}
         >
           <View style={styles.header}>
-            <AppText variant="header" role="heading" numberOfLines={2} style={styles.title}>
+            <AppText
+              id={titleId}
+              variant="header"
+              role="heading"
+              numberOfLines={2}
+              style={styles.title}
+            >
               {title}
             </AppText>
             <IconButton icon={XIcon} label={t('common.close')} onPress={onDismiss} />

@@ -25,16 +25,25 @@ export interface DictatedValue {
   text: string;
   /** The different value that the string holds now. */
   replacedText: string | null;
+  /** A condition that is stored with the value although it was not dictated. */
+  detail: string | null;
   check?: DeviationCheck | CheckStatus;
 }
 
-/** One entry per recognised value. `evaluation` is of the string with `readings` applied. */
+interface Dictation {
+  measurement: StringMeasurement;
+  readings: Partial<StringMeasurement>;
+  /** The string and its evaluation as they will be after "Apply". */
+  changed: StringMeasurement;
+  evaluation: StringEvaluation;
+}
+
+/** One entry per recognised value. */
 export function describeDictatedValues(
-  measurement: StringMeasurement,
-  readings: Partial<StringMeasurement>,
-  evaluation: StringEvaluation,
+  { measurement, readings, changed, evaluation }: Dictation,
   localization: Localization,
 ): DictatedValue[] {
+  const { t } = localization;
   const checks: Partial<Record<FieldName, DictatedValue['check']>> = {
     vocV: evaluation.voc,
     iscA: evaluation.isc,
@@ -47,8 +56,12 @@ export function describeDictatedValues(
     if (text === null) return [];
     const storedText = formatValue(name, measurement, localization);
     const replacedText = storedText === text ? null : storedText;
+    const isInsulation = name === 'insPosMOhm' || name === 'insNegMOhm';
+    const detail = isInsulation
+      ? t('check.atTestVoltage', { voltage: changed.insTestVoltageV })
+      : null;
     return [
-      { label: localization.t(`dictation.value.${name}`), text, replacedText, check: checks[name] },
+      { label: t(`dictation.value.${name}`), text, replacedText, detail, check: checks[name] },
     ];
   });
 }

@@ -4,7 +4,7 @@ import type { Step } from '@/domain/workflow/steps';
 import type { ReportDetails } from '@/types/report';
 
 import type { Localization } from './localization';
-import { joinParts } from './text';
+import { joinFacts } from './text';
 
 /** What a step still lacks or, once it is complete, what it holds. */
 export function describeStep(
@@ -40,13 +40,16 @@ function describeCompleteStep(details: ReportDetails, step: Step, { t }: Localiz
     case 'system-data': {
       const count = details.moduleSpecs.reduce((sum, { quantity }) => sum + (quantity ?? 0), 0);
       const inverters = t('count.inverters', { count: details.inverters.length });
-      return `${t('count.modules', { count })}, ${inverters}`;
+      return joinFacts([t('count.modules', { count }), inverters], ', ');
     }
     case 'visual-inspection':
-      return t('overview.verdicts', {
-        assessed: details.checklistItems.length,
-        failed: countVerdicts(details.checklistItems).fail,
-      });
+      return joinFacts(
+        [
+          t('overview.assessed', { number: details.checklistItems.length }),
+          t('checklist.failed', { failed: countVerdicts(details.checklistItems).fail }),
+        ],
+        ', ',
+      );
     case 'measurements': {
       const { flagged, open } = countStringStatuses(assessStrings(details));
       const parts = [
@@ -54,7 +57,7 @@ function describeCompleteStep(details: ReportDetails, step: Step, { t }: Localiz
         flagged > 0 && t('stringCount.flagged', { number: flagged }),
         open > 0 && t('stringCount.open', { number: open }),
       ];
-      return joinParts(parts, ', ');
+      return joinFacts(parts, ', ');
     }
     case 'result':
       return t(`result.${details.report.result}`);

@@ -15,3 +15,11 @@ export function countCharacters(text: string): number {
 export function removeDictationPlaceholders(text: string): string {
   return text.replace(/\uFFFC/g, '');
 }
+
+/** Joins short facts so that a line breaks between them, not inside one. */
+export function joinFacts(facts: (string | null | false)[], separator = '\u00A0· '): string {
+  return joinParts(
+    facts.map((fact) => fact && fact.replace(/ /g, '\u00A0')),
+    separator,
+  );
+}

@@ -59,21 +59,21 @@ export function DictationInput({
   error,
   hint,
   leadingControl,
-  keyboardType = 'default',
+  keyboardType,
   ...inputProps
 }: DictationInputProps) {
   const { t } = useTranslation();
   const { haptics } = useServices();
-  const { inputRef, selection, isDictating, startDictation, handleBlur } = useDictation({
+  const { inputRef, dictationProps, isDictating, startDictation, focusInput } = useDictation({
     text,
-    hasNumberPad: keyboardType !== 'default',
+    keyboardType,
     onBlur: () => {
       if (isFlagged) haptics.signalWarning();
       onBlur?.();
     },
   });
   const returnKeyProps = useFieldOrder(name, inputRef);
-  useImperativeHandle(ref, () => ({ focus: () => inputRef.current?.focus(), startDictation }));
+  useImperativeHandle(ref, () => ({ focus: () => focusInput(), startDictation }));
 
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const { fontFamily, fontSize, fontVariant } = isNumeric ? typography.reading : TEXT_FONT;
@@ -91,19 +91,17 @@ export function DictationInput({
         {leadingControl}
         <TextInput
           {...inputProps}
+          {...dictationProps}
           {...(!inputProps.multiline && returnKeyProps)}
           ref={inputRef}
           mode="outlined"
           aria-label={label}
           value={text}
-          selection={selection}
-          keyboardType={isDictating ? 'default' : keyboardType}
           autoComplete="off"
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={cardColors.placeholder}
           error={Boolean(error) || isFlagged}
           onFocus={() => onFocus?.()}
-          onBlur={handleBlur}
           outlineStyle={styles.outline}
           style={[styles.input, { fontSize }, !inputProps.multiline && { height }]}
           contentStyle={[

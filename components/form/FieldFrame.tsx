@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { CircleAlertIcon } from '@/constants/icons';
 import { cardColors, cardTones, spacing } from '@/constants/theme';
+import { useAnnouncement } from '@/utils/hooks/useAnnouncement';
 
 import { FormAnchor } from './FormAnchor';
 
@@ -18,6 +19,7 @@ interface FieldFrameProps {
 
 /** The label above a control, and its error and hints below. */
 export function FieldFrame({ name, label, error, hints = [], children }: FieldFrameProps) {
+  useAnnouncement(error);
   return (
     <FormAnchor name={name} gap={spacing.xs}>
       {label !== undefined && (
@@ -27,7 +29,7 @@ export function FieldFrame({ name, label, error, hints = [], children }: FieldFr
       )}
       {children}
       {error ? (
-        <View accessible role="alert" style={styles.error}>
+        <View accessible role="alert" aria-live="polite" style={styles.error}>
           <CircleAlertIcon size={16} color={cardTones.error.text} style={styles.errorIcon} />
           <AppText variant="label" color={cardTones.error.text} style={styles.errorText}>
             {error}

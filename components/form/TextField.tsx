@@ -8,6 +8,7 @@ import { countCharacters, removeDictationPlaceholders } from '@/utils/text';
 import { DictationInput, type DictationInputHandle, type NativeInputProps } from './DictationInput';
 import { ReadOnlyContext } from './FormContext';
 import { ReadOnlyField } from './ReadOnlyField';
+import { useUnsavedTextWarning } from './useUnsavedTextWarning';
 
 export type FieldName = keyof typeof strings.field;
 
@@ -38,6 +39,10 @@ function TextFieldComponent<Name extends FieldName>({
   const isReadOnly = useContext(ReadOnlyContext);
   const [draft, setDraft] = useState<string | null>(null);
   const label = customLabel ?? t(`field.${name as FieldName}`);
+  const countExcess = (text: string) =>
+    countCharacters(removeDictationPlaceholders(text)) - maxLength;
+  const excessCount = draft === null ? 0 : countExcess(draft);
+  useUnsavedTextWarning(excessCount > 0, label, maxLength);
 
   if (isReadOnly) {
     return (
@@ -48,10 +53,6 @@ function TextFieldComponent<Name extends FieldName>({
       />
     );
   }
-
-  const countExcess = (text: string) =>
-    countCharacters(removeDictationPlaceholders(text)) - maxLength;
-  const excessCount = draft === null ? 0 : countExcess(draft);
 
   function handleChangeText(text: string) {
     setDraft(text);

@@ -1,10 +1,9 @@
-import { useEffect, useRef, useState } from 'react';
-import type { TextInput, TextInputProps } from 'react-native';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { Keyboard, type TextInput, type TextInputProps } from 'react-native';
 
 interface DictationOptions {
   text: string;
-  /** Number pads have no dictation key, so such a field changes its keyboard. */
-  hasNumberPad: boolean;
+  keyboardType?: TextInputProps['keyboardType'];
   onBlur?(): void;
 }
 
@@ -12,38 +11,57 @@ interface DictationOptions {
  * An app can neither start nor detect the keyboard's dictation. This focuses the input with a
  * keyboard that has the dictation key, and reports `isDictating` until the input loses focus.
  */
-export function useDictation({ text, hasNumberPad, onBlur }: DictationOptions) {
+export function useDictation({ text, keyboardType = 'default', onBlur }: DictationOptions) {
   const inputRef = useRef<TextInput>(null);
-  const isSwitchingKeyboard = useRef(false);
+  const isRefocusing = useRef(false);
   const [isDictating, setIsDictating] = useState(false);
-  const [selection, setSelection] = useState<TextInputProps['selection']>();
+  const [request, setRequest] = useState<{
+    selection: TextInputProps['selection'];
+    changesKeyboard: boolean;
+  }>();
+  // Number pads have no dictation key.
+  const hasNumberPad = keyboardType !== 'default';
 
-  // Runs after the new keyboard type has reached the input. iOS applies it on the next focus.
+  /** Focusing a focused input does nothing, so it is blurred first when the keyboard must (re)open. */
+  const focusInput = useCallback((changesKeyboard = false) => {
+    const input = inputRef.current;
+    if (input?.isFocused() && (changesKeyboard || !Keyboard.isVisible())) {
+      isRefocusing.current = true;
+      input.blur();
+    }
+    input?.focus();
+  }, []);
+
+  // Runs after the new keyboard type has reached the input.
   useEffect(() => {
-    if (!selection) return;
-    if (isSwitchingKeyboard.current) inputRef.current?.blur();
-    inputRef.current?.focus();
+    if (!request) return;
+    focusInput(request.changesKeyboard);
     // A lasting selection would move the caret back during dictation.
-    const frameId = requestAnimationFrame(() => setSelection(undefined));
+    const frameId = requestAnimationFrame(() => setRequest(undefined));
     return () => cancelAnimationFrame(frameId);
-  }, [selection]);
+  }, [focusInput, request]);
 
   function startDictation() {
-    const isFocused = Boolean(inputRef.current?.isFocused());
-    isSwitchingKeyboard.current = hasNumberPad && isFocused && !isDictating;
-    setIsDictating(true);
     // Dictating a number again replaces it; dictated text continues at the end.
-    setSelection({ start: hasNumberPad ? 0 : text.length, end: text.length });
+    const selection = { start: hasNumberPad ? 0 : text.length, end: text.length };
+    setRequest({ selection, changesKeyboard: hasNumberPad && !isDictating });
+    setIsDictating(true);
   }
 
   function handleBlur() {
-    if (isSwitchingKeyboard.current) {
-      isSwitchingKeyboard.current = false;
+    if (isRefocusing.current) {
+      isRefocusing.current = false;
       return;
     }
     setIsDictating(false);
     onBlur?.();
   }
 
-  return { inputRef, selection, isDictating, startDictation, handleBlur };
+  const dictationProps = {
+    selection: request?.selection,
+    selectTextOnFocus: isDictating && hasNumberPad,
+    keyboardType: isDictating ? 'default' : keyboardType,
+    onBlur: handleBlur,
+  };
+  return { inputRef, dictationProps, isDictating, startDictation, focusInput };
 }

@@ -16,7 +16,7 @@ interface NumberInputOptions {
 }
 
 /** Keeps a half-typed "-" from flashing an error. */
-const ERROR_DELAY_MS = 900;
+export const ERROR_DELAY_MS = 900;
 
 /** The text of a number field: as typed while it is edited or invalid, otherwise the stored value. */
 export function useNumberInput({ name, value, isOverRange = false, onChange }: NumberInputOptions) {

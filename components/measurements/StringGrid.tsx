@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -67,7 +68,11 @@ export function StringGridRow({ assessments, columnCount, isLast }: StringGridRo
   );
 }
 
-function StringCell({ assessment: { measurement, status } }: { assessment: StringAssessment }) {
+const StringCell = memo(function StringCell({
+  assessment: { measurement, status },
+}: {
+  assessment: StringAssessment;
+}) {
   const localization = useLocalization();
   const { tone, icon: Icon } = STRING_STATUS_APPEARANCES[status];
   const { text, fill } = cardTones[tone];
@@ -83,7 +88,7 @@ function StringCell({ assessment: { measurement, status } }: { assessment: Strin
       <Icon size={15} color={text} />
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   title: {

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -21,7 +22,11 @@ interface StringSummaryRowProps {
 
 const MIN_READING_WIDTH = 78;
 
-export function StringSummaryRow({ assessment, isFirst, isLast }: StringSummaryRowProps) {
+export const StringSummaryRow = memo(function StringSummaryRow({
+  assessment,
+  isFirst,
+  isLast,
+}: StringSummaryRowProps) {
   const localization = useLocalization();
   const { t } = localization;
   const { measurement } = assessment;
@@ -79,7 +84,7 @@ export function StringSummaryRow({ assessment, isFirst, isLast }: StringSummaryR
       </Touchable>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   slice: { paddingBottom: spacing.md },

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import type { ComponentType } from 'react';
+import { useMemo, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LoadingState } from '@/components/LoadingState';
@@ -21,7 +21,13 @@ export function ReportLoader({ screen: LoadedScreen }: { screen: ComponentType<R
   const { reportId } = useLocalSearchParams<{ reportId: string }>();
   const { data: details, isError, refetch } = useReport(reportId);
 
-  if (details) return <LoadedScreen details={details} />;
+  // This component also renders when its screen gains or loses focus. The screen need not.
+  const content = useMemo(
+    () => details && <LoadedScreen details={details} />,
+    [LoadedScreen, details],
+  );
+
+  if (content) return content;
   if (details === null) return <NotFoundScreen />;
   if (isError) return <CrashScreen retry={async () => void (await refetch())} />;
   return (

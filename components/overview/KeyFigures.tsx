@@ -7,7 +7,7 @@ import { useLocalization } from '@/contexts/LocalizationContext';
 import { findDefects } from '@/domain/workflow/defects';
 import type { Step } from '@/domain/workflow/steps';
 import type { ReportDetails } from '@/types/report';
-import { joinParts } from '@/utils/text';
+import { joinFacts } from '@/utils/text';
 
 export function KeyFigures({ details, steps }: { details: ReportDetails; steps: Step[] }) {
   const { t, formatNumber, formatDate } = useLocalization();
@@ -49,7 +49,7 @@ export function KeyFigures({ details, steps }: { details: ReportDetails; steps: 
       </View>
       <View style={styles.footer}>
         <AppText variant="detail" color={frameColors.secondaryText} style={styles.summary}>
-          {joinParts([
+          {joinFacts([
             t(`reportStatus.${report.status}`),
             t(`inspectionType.${report.inspectionType}`),
             formatDate(report.inspectionDate),

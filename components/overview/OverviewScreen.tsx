@@ -14,6 +14,7 @@ import { ArrowRightIcon, EllipsisVerticalIcon } from '@/constants/icons';
 import { frameColors, spacing } from '@/constants/theme';
 import { isReportLocked } from '@/domain/workflow/signing';
 import { findNextStepId, getSteps } from '@/domain/workflow/steps';
+import { getReportName } from '@/utils/getReportName';
 import { useProfile } from '@/utils/hooks/useProfile';
 import { useReportActions } from '@/utils/hooks/useReportActions';
 import { routes } from '@/utils/routes';
@@ -33,7 +34,7 @@ export function OverviewScreen({ details }: ReportProps) {
   const missingEntries = steps
     .filter(({ status }) => status === 'in_progress')
     .flatMap((step) => step.missingEntries);
-  const name = report.customerName.trim() || t('reports.untitled');
+  const name = getReportName(report, t);
   const isFinished = report.pdfUri !== null;
 
   return (

@@ -59,6 +59,7 @@ export function CaptureControls({
           variant="frame"
           label={t('common.done')}
           isDisabled={isSaving}
+          style={styles.doneButton}
           onPress={() => navigateBack(routes.step(reportId, 'visual-inspection'))}
         />
       </View>
@@ -70,6 +71,7 @@ const styles = StyleSheet.create({
   controls: { flexDirection: 'row', alignItems: 'center', padding: spacing.lg },
   leftSide: { flex: 1, alignItems: 'flex-start' },
   rightSide: { flex: 1, alignItems: 'flex-end' },
+  doneButton: { flexGrow: 0 },
   count: {
     position: 'absolute',
     top: -spacing.sm,

@@ -6,17 +6,9 @@ import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
-import { Notice } from '@/components/Notice';
-import {
-  CameraOffIcon,
-  CircleAlertIcon,
-  FlashlightIcon,
-  FlashlightOffIcon,
-  RotateCwIcon,
-} from '@/constants/icons';
-import { frameColors, frameTones, radii, spacing } from '@/constants/theme';
+import { CameraOffIcon, FlashlightIcon, FlashlightOffIcon, RotateCwIcon } from '@/constants/icons';
+import { frameColors, radii, spacing } from '@/constants/theme';
 import { useServices } from '@/contexts/ServicesContext';
-import { getStorageErrorCode } from '@/storage/StorageError';
 import type { ReportDetails } from '@/types/report';
 import type { ViewfinderHandle } from '@/types/services';
 import { useCanAddRows } from '@/utils/hooks/useCanAddRows';
@@ -67,7 +59,6 @@ export function CaptureView({ details, itemId }: { details: ReportDetails; itemI
     );
   }
 
-  const isStorageFull = getStorageErrorCode(addition.error) === 'storage_full';
   return (
     <>
       <View style={styles.stage} onLayout={fitViewfinder}>
@@ -88,14 +79,6 @@ export function CaptureView({ details, itemId }: { details: ReportDetails; itemI
               onPress={() => setIsTorchOn(!isTorchOn)}
             />
           </View>
-          {addition.isError && (
-            <Notice
-              colors={frameTones.error}
-              icon={CircleAlertIcon}
-              message={t(isStorageFull ? 'camera.storageFull' : 'camera.notSaved')}
-              style={styles.error}
-            />
-          )}
         </View>
       </View>
       <CaptureControls
@@ -124,5 +107,4 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: frameColors.backdrop,
   },
-  error: { position: 'absolute', left: spacing.md, right: spacing.md, bottom: spacing.md },
 });

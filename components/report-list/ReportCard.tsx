@@ -7,11 +7,12 @@ import { ResultBadge } from '@/components/ResultBadge';
 import { StatusBadge } from '@/components/StatusBadge';
 import { Touchable } from '@/components/Touchable';
 import { REPORT_STATUS_APPEARANCES } from '@/constants/appearances';
-import { EllipsisVerticalIcon, MapPinIcon } from '@/constants/icons';
+import { CalendarIcon, EllipsisVerticalIcon, MapPinIcon } from '@/constants/icons';
 import { cardColors, spacing } from '@/constants/theme';
 import { useLocalization } from '@/contexts/LocalizationContext';
 import type { ReportSummary } from '@/types/report';
-import { joinParts } from '@/utils/text';
+import { getReportName } from '@/utils/getReportName';
+import { joinFacts, joinParts } from '@/utils/text';
 
 interface ReportCardProps {
   report: ReportSummary;
@@ -21,7 +22,8 @@ interface ReportCardProps {
 
 export function ReportCard({ report, onPress, onOpenMenu }: ReportCardProps) {
   const { t, formatDate, formatNumber } = useLocalization();
-  const name = report.customerName.trim() || t('reports.untitled');
+  const name = getReportName(report, t);
+  const SiteIcon = report.siteCity.trim() === '' ? CalendarIcon : MapPinIcon;
   return (
     <View>
       <Touchable onPress={onPress} onLongPress={onOpenMenu} style={cardStyles.white}>
@@ -40,9 +42,9 @@ export function ReportCard({ report, onPress, onOpenMenu }: ReportCardProps) {
             )}
           </View>
           <View style={styles.site}>
-            <MapPinIcon size={14} color={cardColors.secondaryText} />
+            <SiteIcon size={14} color={cardColors.secondaryText} />
             <AppText variant="detail" color={cardColors.secondaryText} numberOfLines={2}>
-              {joinParts([report.siteCity, formatDate(report.inspectionDate)])}
+              {joinParts([report.siteCity, joinFacts([formatDate(report.inspectionDate)])])}
             </AppText>
           </View>
         </View>

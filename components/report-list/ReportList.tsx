@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,28 +9,28 @@ import { PlusIcon, SearchXIcon } from '@/constants/icons';
 import { frameColors, radii, spacing } from '@/constants/theme';
 import { searchReports } from '@/domain/searchReports';
 import type { ReportSummary } from '@/types/report';
-import type { ReportActions } from '@/utils/hooks/useReportActions';
+import { useReportActions } from '@/utils/hooks/useReportActions';
 
 import { SearchField } from './SearchField';
 import { SwipeableReportCard } from './SwipeableReportCard';
 
 interface ReportListProps {
   reports: ReportSummary[];
-  actions: ReportActions;
 }
 
 /** With an anchor, a new report would be inserted out of view above the first card. */
 const WITHOUT_SCROLL_ANCHOR = { disabled: true };
 
-export function ReportList({ reports, actions }: ReportListProps) {
+function renderReport({ item }: { item: ReportSummary }) {
+  return <SwipeableReportCard report={item} />;
+}
+
+export const ReportList = memo(function ReportList({ reports }: ReportListProps) {
+  const { createReport } = useReportActions();
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
   const matches = useMemo(() => searchReports(reports, deferredQuery), [reports, deferredQuery]);
-  const renderItem = useCallback(
-    ({ item }: { item: ReportSummary }) => <SwipeableReportCard report={item} actions={actions} />,
-    [actions],
-  );
 
   return (
     <>
@@ -46,7 +46,7 @@ export function ReportList({ reports, actions }: ReportListProps) {
       ) : (
         <FlashList
           data={matches}
-          renderItem={renderItem}
+          renderItem={renderReport}
           keyExtractor={({ id }) => id}
           maintainVisibleContentPosition={WITHOUT_SCROLL_ANCHOR}
           keyboardShouldPersistTaps="handled"
@@ -58,13 +58,13 @@ export function ReportList({ reports, actions }: ReportListProps) {
         <Button
           label={t('reports.new')}
           icon={PlusIcon}
-          onPress={actions.createReport}
+          onPress={createReport}
           style={styles.floatingButton}
         />
       </View>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   list: { paddingBottom: 88 },

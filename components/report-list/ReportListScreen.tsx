@@ -16,7 +16,7 @@ import { ReportList } from './ReportList';
 export function ReportListScreen() {
   const { t } = useTranslation();
   const { data: reports, isError, refetch } = useReportList();
-  const actions = useReportActions();
+  const { createReport } = useReportActions();
 
   function renderContent() {
     if (isError) {
@@ -31,10 +31,10 @@ export function ReportListScreen() {
       );
     }
     if (!reports) return <LoadingState message={t('reports.loading')} />;
-    if (reports.length > 0) return <ReportList reports={reports} actions={actions} />;
+    if (reports.length > 0) return <ReportList reports={reports} />;
     return (
       <EmptyState title={t('reports.empty.title')} message={t('reports.empty.message')}>
-        <Button label={t('reports.new')} icon={PlusIcon} onPress={actions.createReport} />
+        <Button label={t('reports.new')} icon={PlusIcon} onPress={createReport} />
         <View style={styles.offlineNote}>
           <WifiOffIcon size={16} color={frameColors.secondaryText} />
           <AppText variant="detail" color={frameColors.secondaryText}>

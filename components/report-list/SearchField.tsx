@@ -15,16 +15,14 @@ interface SearchFieldProps {
 
 export function SearchField({ query, onChangeQuery }: SearchFieldProps) {
   const { t } = useTranslation();
-  const { inputRef, selection, isDictating, startDictation, handleBlur } = useDictation({
-    text: query,
-    hasNumberPad: false,
-  });
+  const { inputRef, dictationProps, isDictating, startDictation } = useDictation({ text: query });
   const label = t('search.placeholder');
   return (
     <View style={styles.container}>
       <View style={styles.field}>
         <SearchIcon size={20} color={frameColors.secondaryText} />
         <TextInput
+          {...dictationProps}
           ref={inputRef}
           role="searchbox"
           aria-label={label}
@@ -32,9 +30,7 @@ export function SearchField({ query, onChangeQuery }: SearchFieldProps) {
           placeholderTextColor={frameColors.secondaryText}
           selectionColor={frameColors.accent}
           value={query}
-          selection={selection}
           onChangeText={onChangeQuery}
-          onBlur={handleBlur}
           returnKeyType="search"
           autoCorrect={false}
           maxFontSizeMultiplier={2}

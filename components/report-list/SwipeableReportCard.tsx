@@ -9,23 +9,19 @@ import { AppText } from '@/components/AppText';
 import { Touchable } from '@/components/Touchable';
 import { frameColors, radii, solidColors, spacing } from '@/constants/theme';
 import type { ReportSummary } from '@/types/report';
-import type { ReportActions } from '@/utils/hooks/useReportActions';
+import { getReportName } from '@/utils/getReportName';
+import { useReportActions } from '@/utils/hooks/useReportActions';
 import { routes } from '@/utils/routes';
 
 import { ReportCard } from './ReportCard';
 
-interface SwipeableReportCardProps {
-  report: ReportSummary;
-  actions: ReportActions;
-}
-
-export function SwipeableReportCard({ report, actions }: SwipeableReportCardProps) {
+export function SwipeableReportCard({ report }: { report: ReportSummary }) {
   const { t } = useTranslation();
   const swipeableRef = useRef<SwipeableMethods>(null);
   // The release of a swipe can also arrive as a press on the card.
   const isSwiped = useRef(false);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const menuActions = actions.listMenuActions(report);
+  const menuActions = useReportActions().listMenuActions(report);
 
   // The list recycles this component for other reports.
   useEffect(() => {
@@ -75,7 +71,7 @@ export function SwipeableReportCard({ report, actions }: SwipeableReportCardProp
       </Swipeable>
       {isMenuOpen && (
         <ActionSheet
-          title={report.customerName.trim() || t('reports.untitled')}
+          title={getReportName(report, t)}
           actions={menuActions}
           onDismiss={() => setIsMenuOpen(false)}
         />

@@ -11,6 +11,9 @@ export interface ReportScreenProps extends ScreenProps {
   details: ReportDetails;
 }
 
+/** One element for all renders, so that the memoised header skips them. */
+const SAVE_INDICATOR = <SaveIndicator />;
+
 /** A screen of one report. Its fields turn into plain text while the report is locked. */
 export function ReportScreen({ details, ...screenProps }: ReportScreenProps) {
   const isLocked = isReportLocked(details);
@@ -18,7 +21,7 @@ export function ReportScreen({ details, ...screenProps }: ReportScreenProps) {
     <ReadOnlyContext value={isLocked}>
       <Screen
         parentRoute={routes.overview(details.report.id)}
-        accessory={!isLocked && <SaveIndicator />}
+        accessory={!isLocked && SAVE_INDICATOR}
         banner={isLocked && <LockBanner details={details} />}
         {...screenProps}
       />

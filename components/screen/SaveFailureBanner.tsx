@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { CircleAlertIcon } from '@/constants/icons';
 import { frameTones } from '@/constants/theme';
 import { useAutosaveQueue, useSaveFailure } from '@/contexts/SaveStatusContext';
+import { useAnnouncement } from '@/utils/hooks/useAnnouncement';
 
 import { Banner } from './Banner';
 
@@ -10,12 +11,14 @@ export function SaveFailureBanner() {
   const { t } = useTranslation();
   const autosaveQueue = useAutosaveQueue();
   const failure = useSaveFailure();
-  if (!failure) return null;
+  const message = failure ? t(`save.banner.${failure}`) : undefined;
+  useAnnouncement(message);
+  if (!message) return null;
   return (
     <Banner
       colors={frameTones.error}
       icon={CircleAlertIcon}
-      message={t(`save.banner.${failure}`)}
+      message={message}
       action={{ label: t('common.retry'), onPress: () => void autosaveQueue.writePending() }}
     />
   );

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -16,7 +15,7 @@ const APPEARANCES = {
   failed: { icon: CircleAlertIcon, color: frameTones.error.text },
 };
 
-export const SaveIndicator = memo(function SaveIndicator() {
+export function SaveIndicator() {
   const { t } = useTranslation();
   const status = useSaveStatus();
   if (status === 'idle') return null;
@@ -35,7 +34,7 @@ export const SaveIndicator = memo(function SaveIndicator() {
       </AppText>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   indicator: {

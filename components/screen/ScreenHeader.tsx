@@ -1,5 +1,5 @@
 import type { Href } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -23,7 +23,7 @@ export interface ScreenHeaderProps {
 /** As in the system's navigation bars, text that never scrolls away grows less than content. */
 export const HEADER_FONT_SCALE_LIMIT = 1.25;
 
-export function ScreenHeader({
+export const ScreenHeader = memo(function ScreenHeader({
   title,
   subtitle,
   parentRoute,
@@ -45,7 +45,7 @@ export function ScreenHeader({
           />
         )}
         {hasBrandMark && <BrandMark size={34} />}
-        <View style={styles.titles}>
+        <View style={[styles.titles, !accessory && styles.lastTitles]}>
           <AppText variant="header" role="heading" color={frameColors.text} {...textProps}>
             {title}
           </AppText>
@@ -59,11 +59,12 @@ export function ScreenHeader({
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: { borderBottomWidth: 2, borderBottomColor: frameColors.accent },
   row: { minHeight: 58, flexDirection: 'row', alignItems: 'center', padding: spacing.xs },
   rowWithoutBack: { paddingLeft: spacing.lg, gap: 10 },
   titles: { flex: 1 },
+  lastTitles: { paddingRight: spacing.md },
 });

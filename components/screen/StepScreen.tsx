@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
@@ -26,17 +27,26 @@ export function StepScreen({ stepId, ...screenProps }: StepScreenProps) {
         t('step.position', { number: stepIndex + 1, total: STEP_IDS.length }),
         report.customerName,
       ])}
-      footer={
-        nextStepId && (
-          <Button
-            label={t('step.next', { step: t(`step.${nextStepId}`) })}
-            trailingIcon={ArrowRightIcon}
-            // Returns to that step if it is already in the history, and otherwise replaces this one.
-            onPress={() => router.dismissTo(routes.step(report.id, nextStepId))}
-          />
-        )
-      }
+      footer={nextStepId && <NextStepButton reportId={report.id} stepId={nextStepId} />}
       {...screenProps}
     />
   );
 }
+
+const NextStepButton = memo(function NextStepButton({
+  reportId,
+  stepId,
+}: {
+  reportId: string;
+  stepId: StepId;
+}) {
+  const { t } = useTranslation();
+  return (
+    <Button
+      label={t('step.next', { step: t(`step.${stepId}`) })}
+      trailingIcon={ArrowRightIcon}
+      // Returns to that step if it is already in the history, and otherwise replaces this one.
+      onPress={() => router.dismissTo(routes.step(reportId, stepId))}
+    />
+  );
+});

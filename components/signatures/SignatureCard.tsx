@@ -5,13 +5,15 @@ import { Keyboard } from 'react-native';
 import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
 import { Card } from '@/components/Card';
+import { DictationInput } from '@/components/form/DictationInput';
 import { FieldFrame } from '@/components/form/FieldFrame';
-import { TextField } from '@/components/form/TextField';
 import { CheckIcon } from '@/constants/icons';
+import { TEXT_LIMITS } from '@/constants/limits';
 import { useDoubleTapCheck } from '@/contexts/DoubleTapContext';
 import { MIN_SIGNATURE_LENGTH } from '@/domain/signaturePath';
 import type { SignatureRole } from '@/types/report';
 import type { SignatureInput } from '@/utils/hooks/useSigning';
+import { countCharacters, removeDictationPlaceholders } from '@/utils/text';
 
 import { SignaturePad } from './SignaturePad';
 import { useSignatureDrawing } from './useSignatureDrawing';
@@ -30,15 +32,21 @@ export function SignatureCard({ role, defaultName, isSaving, onConfirm }: Signat
   const [enteredName, setEnteredName] = useState<string>();
   const [isSubmitted, setIsSubmitted] = useState(false);
 
-  const name = enteredName ?? defaultName;
-  const hasName = name.trim() !== '';
+  const nameText = enteredName ?? defaultName;
+  const printedName = removeDictationPlaceholders(nameText).trim();
+  const excessCount = countCharacters(printedName) - TEXT_LIMITS.line;
   const hasStroke = drawing.length >= MIN_SIGNATURE_LENGTH;
+
+  function getNameError() {
+    if (excessCount > 0) return t('limit.text', { limit: TEXT_LIMITS.line, count: excessCount });
+    return isSubmitted && printedName === '' ? t('signing.nameRequired') : undefined;
+  }
 
   function confirmSignature() {
     Keyboard.dismiss();
     setIsSubmitted(true);
-    if (!hasName || !hasStroke || isDoubleTap(`sign-${role}`)) return;
-    onConfirm({ role, printedName: name.trim(), svgPath: drawing.svgPath });
+    if (printedName === '' || excessCount > 0 || !hasStroke || isDoubleTap(`sign-${role}`)) return;
+    onConfirm({ role, printedName, svgPath: drawing.svgPath });
   }
 
   function clearSignature() {
@@ -48,13 +56,14 @@ export function SignatureCard({ role, defaultName, isSaving, onConfirm }: Signat
 
   return (
     <Card title={t(`role.${role}`)}>
-      <TextField
+      <DictationInput
         name="printedName"
-        value={name}
-        onChange={(_name, text) => setEnteredName(text)}
+        label={t('field.printedName')}
+        text={nameText}
+        onChangeText={setEnteredName}
         autoCapitalize="words"
         autoCorrect={false}
-        error={isSubmitted && !hasName ? t('signing.nameRequired') : undefined}
+        error={getNameError()}
       />
       <FieldFrame
         name={`${role}Signature`}

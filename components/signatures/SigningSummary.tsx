@@ -55,7 +55,7 @@ export function SigningSummary({ details }: ReportProps) {
           <DefectList details={details} defects={defects} />
         </SummarySection>
       ) : (
-        <AppText>{t('resultStep.noDefects')}</AppText>
+        <AppText>{t('signing.noDefects')}</AppText>
       )}
       {unrecordedEntries.length > 0 && (
         <SummarySection title={t('signing.notRecorded')}>

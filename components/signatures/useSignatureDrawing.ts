@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import { useAnimatedProps, useSharedValue } from 'react-native-reanimated';
@@ -46,15 +47,20 @@ export function useSignatureDrawing(padName: string) {
       scheduleOnRN(setFinishedDrawing, { svgPath: svgPath.get(), length: length.get() });
     });
 
+  const clear = useCallback(() => {
+    svgPath.set('');
+    length.set(0);
+    setFinishedDrawing(EMPTY_DRAWING);
+  }, [length, svgPath]);
+
+  // The report can be edited on another screen. A stroke must not outlast what it was drawn for.
+  useFocusEffect(useCallback(() => clear, [clear]));
+
   return {
     ...finishedDrawing,
     gesture,
     pathProps: useAnimatedProps(() => ({ d: svgPath.get() || 'M0 0' })),
     handleLayout: ({ nativeEvent }: LayoutChangeEvent) => padWidth.set(nativeEvent.layout.width),
-    clear() {
-      svgPath.set('');
-      length.set(0);
-      setFinishedDrawing(EMPTY_DRAWING);
-    },
+    clear,
   };
 }

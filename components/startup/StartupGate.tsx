@@ -3,12 +3,14 @@ import { useEffect, type ReactNode } from 'react';
 import { PaperProvider } from 'react-native-paper';
 
 import { DialogHost } from '@/components/DialogHost';
+import { ScreenContent } from '@/components/ScreenContent';
 import { paperTheme } from '@/constants/paperTheme';
 import { DialogProvider } from '@/contexts/DialogContext';
 import { DoubleTapProvider } from '@/contexts/DoubleTapContext';
 import { LocalizationProvider } from '@/contexts/LocalizationContext';
 import { SaveStatusProvider } from '@/contexts/SaveStatusContext';
 import { ServicesContext } from '@/contexts/ServicesContext';
+import { SheetProvider } from '@/contexts/SheetContext';
 import type { Services } from '@/types/services';
 import { useStartup } from '@/utils/hooks/useStartup';
 
@@ -35,10 +37,12 @@ export function StartupGate({ services, children }: { services: Services; childr
           <SaveStatusProvider>
             <DoubleTapProvider>
               <DialogProvider>
-                <PaperProvider theme={paperTheme}>
-                  {children}
-                  <DialogHost />
-                </PaperProvider>
+                <SheetProvider>
+                  <PaperProvider theme={paperTheme}>
+                    <ScreenContent>{children}</ScreenContent>
+                    <DialogHost />
+                  </PaperProvider>
+                </SheetProvider>
               </DialogProvider>
             </DoubleTapProvider>
           </SaveStatusProvider>

@@ -11,10 +11,15 @@ export function DictatedValueList({ values }: { values: DictatedValue[] }) {
   const { t } = useTranslation();
   return (
     <View role="list">
-      {values.map(({ label, text, replacedText, check }) => (
+      {values.map(({ label, text, replacedText, detail, check }) => (
         <View key={label} accessible role="listitem" style={styles.row}>
           <View style={styles.labels}>
             <AppText color={cardColors.secondaryText}>{label}</AppText>
+            {detail !== null && (
+              <AppText variant="caption" color={cardColors.secondaryText}>
+                {detail}
+              </AppText>
+            )}
             {replacedText !== null && (
               <AppText variant="badge" color={cardTones.warning.text}>
                 {t('dictation.replaces', { value: replacedText })}

@@ -49,7 +49,10 @@ function DictationPanel({ details, measurement, onClose }: DictationSheetProps) 
   const { readings, unrecognizedFragments } = parseDictatedReadings(excessCount > 0 ? '' : text);
   const changed = { ...measurement, ...completeStringChanges(details, measurement, readings) };
   const evaluation = evaluateString(getModuleSpec(details, changed), changed);
-  const values = describeDictatedValues(measurement, readings, evaluation, localization);
+  const values = describeDictatedValues(
+    { measurement, changed, readings, evaluation },
+    localization,
+  );
 
   function applyReadings() {
     updateString(readings);

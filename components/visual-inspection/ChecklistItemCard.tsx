@@ -1,5 +1,4 @@
-import { router } from 'expo-router';
-import { memo, useContext, useRef, useState } from 'react';
+import { memo, useContext, useId, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,14 +8,15 @@ import type { DictationInputHandle } from '@/components/form/DictationInput';
 import { ReadOnlyContext } from '@/components/form/FormContext';
 import { TextField } from '@/components/form/TextField';
 import { IconButton } from '@/components/IconButton';
-import { CameraIcon, MessageSquareTextIcon, PencilIcon } from '@/constants/icons';
+import { PencilIcon } from '@/constants/icons';
 import { TEXT_LIMITS } from '@/constants/limits';
 import { fonts, frameColors, spacing } from '@/constants/theme';
 import { isCustomItem } from '@/domain/workflow/checklist';
 import type { ChecklistItem, Photo, Verdict } from '@/types/report';
+import { useIsCompact } from '@/utils/hooks/useIsCompact';
 import { useEditReport, useSetField } from '@/utils/hooks/useReportEdits';
-import { routes } from '@/utils/routes';
 
+import { ItemTools } from './ItemTools';
 import { PhotoStrip } from './PhotoStrip';
 import { VerdictControl } from './VerdictControl';
 
@@ -40,6 +40,8 @@ export const ChecklistItemCard = memo(function ChecklistItemCard({
   const setField = useSetField<ChecklistItem>((changes) =>
     editReport(() => [{ kind: 'update', collection: 'checklistItems', id: item.id, changes }]),
   );
+  const isCompact = useIsCompact();
+  const textId = useId();
   const noteRef = useRef<DictationInputHandle>(null);
   const [isNoteOpen, setIsNoteOpen] = useState(false);
   const isNoteVisible =
@@ -59,36 +61,35 @@ export const ChecklistItemCard = memo(function ChecklistItemCard({
   return (
     <View
       role="group"
-      aria-label={item.text}
+      aria-labelledby={textId}
       style={[cardStyles.white, styles.card, isLinked && styles.linkedCard]}
     >
-      <View style={styles.header}>
-        <AppText style={styles.text}>{item.text}</AppText>
-        {isCustomItem(item) && !isReadOnly && (
-          <View style={styles.editButton}>
-            <IconButton
-              icon={PencilIcon}
-              label={t('checklist.editItem')}
-              onPress={() => onEdit(item)}
-            />
+      <View style={styles.row}>
+        <View style={styles.main}>
+          <View style={styles.header}>
+            <AppText id={textId} style={styles.text}>
+              {item.text}
+            </AppText>
+            {isCustomItem(item) && !isReadOnly && (
+              <View style={styles.editButton}>
+                <IconButton
+                  icon={PencilIcon}
+                  label={t('checklist.editItem')}
+                  onPress={() => onEdit(item)}
+                />
+              </View>
+            )}
           </View>
-        )}
-      </View>
-      <View style={styles.controls}>
-        <VerdictControl item={item} onChange={setVerdict} />
-        {!isReadOnly && (
-          <View style={styles.tools}>
-            <IconButton
-              icon={MessageSquareTextIcon}
-              label={t('checklist.writeNote')}
-              onPress={openNote}
-            />
-            <IconButton
-              icon={CameraIcon}
-              label={t('camera.addPhoto')}
-              onPress={() => router.navigate(routes.camera(item.reportId, item.id))}
-            />
+
+          <View style={styles.row}>
+            <VerdictControl item={item} onChange={setVerdict} />
+            {!isReadOnly && !isCompact && (
+              <ItemTools item={item} direction="row" onWriteNote={openNote} />
+            )}
           </View>
+        </View>
+        {!isReadOnly && isCompact && (
+          <ItemTools item={item} direction="column" onWriteNote={openNote} />
         )}
       </View>
       {isNoteVisible && (
@@ -116,12 +117,6 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row' },
   text: { flex: 1, fontFamily: fonts.medium },
   editButton: { marginTop: -spacing.md, marginBottom: -10, marginRight: -spacing.xs },
-  controls: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'flex-end',
-    alignItems: 'center',
-    columnGap: spacing.xs,
-  },
-  tools: { flexDirection: 'row', marginRight: -spacing.xs },
+  row: { flexDirection: 'row', gap: 2 },
+  main: { flex: 1, justifyContent: 'space-between', gap: 10 },
 });

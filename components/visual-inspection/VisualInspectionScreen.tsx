@@ -2,7 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useLocalSearchParams } from 'expo-router';
 import { useCallback, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { Keyboard, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { Button } from '@/components/Button';
@@ -21,6 +21,7 @@ import { ChecklistItemCard } from './ChecklistItemCard';
 import { ChecklistProgress } from './ChecklistProgress';
 import { createChecklistRows, type ChecklistRow } from './checklistRows';
 import { CustomItemSheet, type CustomItemTarget } from './CustomItemSheet';
+import { GroupChips } from './GroupChips';
 
 const VIEWABILITY = { itemVisiblePercentThreshold: 50, minimumViewTime: 50 };
 
@@ -39,10 +40,12 @@ export function VisualInspectionScreen({ details }: ReportProps) {
     [],
   );
 
-  function scrollToRow(key: string | undefined) {
-    const index = rows.findIndex((row) => row.key === key);
-    if (index !== -1) void listRef.current?.scrollToIndex({ index, animated: false });
-  }
+  const scrollToRow = useCallback((key: string | undefined) => {
+    const index = listRef.current?.props.data?.findIndex((row) => row.key === key) ?? -1;
+    if (index === -1) return;
+    Keyboard.dismiss();
+    void listRef.current?.scrollToIndex({ index, animated: false });
+  }, []);
 
   function renderRow(row: ChecklistRow) {
     switch (row.kind) {
@@ -75,11 +78,13 @@ export function VisualInspectionScreen({ details }: ReportProps) {
 
   return (
     <StepScreen details={details} stepId="visual-inspection">
-      <ChecklistProgress
-        items={details.checklistItems}
-        visibleGroup={visibleGroup}
-        onSelectGroup={scrollToRow}
-      />
+      <ChecklistProgress items={details.checklistItems}>
+        <GroupChips
+          items={details.checklistItems}
+          visibleGroup={visibleGroup}
+          onSelectGroup={scrollToRow}
+        />
+      </ChecklistProgress>
       <FlashList
         ref={listRef}
         data={rows}

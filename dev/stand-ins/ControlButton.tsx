@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { Pressable, StyleSheet } from 'react-native';
 
-import { cardColors, radii } from '@/constants/theme';
+import { cardColors, radii, sizes } from '@/constants/theme';
 
 interface ControlButtonProps {
   Icon: LucideIcon;
@@ -24,8 +24,8 @@ export function ControlButton({ Icon, label, onPress }: ControlButtonProps) {
 
 const styles = StyleSheet.create({
   button: {
-    width: 44,
-    height: 44,
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.round,

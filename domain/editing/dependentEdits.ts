@@ -3,7 +3,7 @@ import { recommendTestVoltage } from '@/domain/checks/testVoltage';
 import type { ReportEdit, RowChanges } from '@/types/edits';
 import type { ModuleSpec, ReportDetails, StringMeasurement } from '@/types/report';
 
-import { generateStringLabel, hasGeneratedLabel } from './stringLabels';
+import { generateStringLabel, hasGeneratedLabel, renumberLabel } from './stringLabels';
 
 export type StringChanges = RowChanges<StringMeasurement>;
 
@@ -53,6 +53,22 @@ export function createModuleSpecEdits(
     if (insTestVoltageV === measurement.insTestVoltageV) continue;
     const { id } = measurement;
     edits.push({ kind: 'update', collection: 'strings', id, changes: { insTestVoltageV } });
+  }
+  return edits;
+}
+
+/** The deletion, and new labels for the strings whose inverter gets a lower number. */
+export function createInverterDeletionEdits(
+  { inverters, strings }: ReportDetails,
+  inverterId: string,
+): ReportEdit[] {
+  const remainingInverters = inverters.filter(({ id }) => id !== inverterId);
+  const edits: ReportEdit[] = [{ kind: 'delete', collection: 'inverters', id: inverterId }];
+  for (const measurement of strings) {
+    if (!hasGeneratedLabel(inverters, measurement)) continue;
+    const label = renumberLabel(remainingInverters, measurement);
+    if (label !== measurement.label)
+      edits.push({ kind: 'update', collection: 'strings', id: measurement.id, changes: { label } });
   }
   return edits;
 }

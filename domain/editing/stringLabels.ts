@@ -20,6 +20,11 @@ export function hasGeneratedLabel(inverters: Inverter[], measurement: StringMeas
   return label.startsWith(prefix) && /^\d+$/.test(label.slice(prefix.length));
 }
 
+/** A generated label with the number that its inverter has in `inverters`. */
+export function renumberLabel(inverters: Inverter[], measurement: StringMeasurement): string {
+  return `${getLabelPrefix(inverters, measurement)}${measurement.label.split('.').at(-1)}`;
+}
+
 function getLabelPrefix(inverters: Inverter[], { inverterId, mppt }: StringPosition): string {
   return `${inverters.findIndex(({ id }) => id === inverterId) + 1}.${mppt}.`;
 }

@@ -8,7 +8,7 @@ import { createValue } from './values';
 const STATUS_TONES = { ok: 'ok', flagged: 'error', open: 'warning' } as const;
 
 /** A flagged value is bold and underlined as well as red. */
-export function createCheckedValue(
+function createCheckedValue(
   value: string | number | null,
   status: CheckStatus,
   localization: Localization,

@@ -1,12 +1,17 @@
 import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
 
+import { useDialog } from '@/contexts/DialogContext';
 import { useAutosaveQueue } from '@/contexts/SaveStatusContext';
 import { useServices } from '@/contexts/ServicesContext';
+import { getStorageErrorCode } from '@/storage/StorageError';
 
 import { useErrorDialog } from './useErrorDialog';
 import { useReportCache } from './useReport';
 
 export function useAddPhoto(reportId: string, checklistItemId: string) {
+  const { t } = useTranslation();
+  const { showDialog } = useDialog();
   const { storage, haptics } = useServices();
   const autosaveQueue = useAutosaveQueue();
   const cache = useReportCache(reportId);
@@ -20,7 +25,12 @@ export function useAddPhoto(reportId: string, checklistItemId: string) {
       haptics.signalSuccess();
       cache.updateDetails((details) => ({ ...details, photos: [...details.photos, photo] }));
     },
-    onError: () => haptics.signalWarning(),
+    // A dialog also reaches the user who has already left the camera.
+    onError: (error) => {
+      haptics.signalWarning();
+      const cause = getStorageErrorCode(error) === 'storage_full' ? 'storageFull' : 'notSaved';
+      void showDialog({ title: t(`camera.${cause}.title`), message: t(`camera.${cause}.message`) });
+    },
   });
 }
 

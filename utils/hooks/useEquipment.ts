@@ -9,6 +9,7 @@ import {
   createRowIdentity,
   duplicateInverter,
 } from '@/domain/editing/createRows';
+import { createInverterDeletionEdits } from '@/domain/editing/dependentEdits';
 import type { Inverter, ReportDetails } from '@/types/report';
 import { listStringLabels } from '@/utils/describeEquipment';
 import { navigateBack, routes } from '@/utils/routes';
@@ -76,7 +77,11 @@ export function useDeleteEquipment(
       )
     ) {
       navigateBack(routes.step(details.report.id, 'system-data'));
-      editReport(() => [{ kind: 'delete', collection, id }]);
+      editReport((current) =>
+        collection === 'inverters'
+          ? createInverterDeletionEdits(current, id)
+          : [{ kind: 'delete', collection, id }],
+      );
     }
   };
 }

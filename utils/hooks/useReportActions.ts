@@ -5,11 +5,10 @@ import { CopyIcon, TrashIcon } from '@/constants/icons';
 import { useDialog } from '@/contexts/DialogContext';
 import { useDoubleTapCheck } from '@/contexts/DoubleTapContext';
 import type { ReportSummary } from '@/types/report';
+import { getReportName } from '@/utils/getReportName';
 import { routes } from '@/utils/routes';
 
 import { useDeleteReport, useInsertReport } from './useReportList';
-
-export type ReportActions = ReturnType<typeof useReportActions>;
 
 /** Create, duplicate and delete, as the report list and the overview offer them. */
 export function useReportActions() {
@@ -30,7 +29,7 @@ export function useReportActions() {
   }
 
   async function deleteReport(report: ReportSummary) {
-    const name = report.customerName.trim() || t('reports.untitled');
+    const name = getReportName(report, t);
     const message = t(`reports.delete.${report.status}`, { name });
     if (await confirmDeletion(t('reports.delete.title'), message)) {
       deletion.mutate(report.id, { onSuccess: returnToReportList });
