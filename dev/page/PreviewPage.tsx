@@ -12,6 +12,12 @@ const MIN_FRAMED_WIDTH_PX = 900;
 /** As on a phone: multiline inputs grow, inputs have no focus ring, and icons do not shrink. */
 const NATIVE_STYLES =
   'textarea { field-sizing: content } input { outline: none } svg { flex-shrink: 0 }';
+/**
+ * The web stack hides a covered screen with `display: none`. FlashList would measure its rows as
+ * 0 px high and mount all of them, so the screen keeps its layout.
+ */
+const COVERED_SCREEN_STYLES =
+  '[aria-hidden="true"][style*="display: none"] { display: flex !important; visibility: hidden }';
 
 export function PreviewPage({ children }: { children: ReactNode }) {
   const isFramed = useWindowDimensions().width >= MIN_FRAMED_WIDTH_PX;
@@ -25,6 +31,7 @@ export function PreviewPage({ children }: { children: ReactNode }) {
   return (
     <View style={[styles.page, isFramed && styles.framedPage]}>
       <style>{NATIVE_STYLES}</style>
+      <style>{COVERED_SCREEN_STYLES}</style>
       {areFontsLoaded && (
         <SingleTabGuard>
           <PhoneFrame isVisible={isFramed}>{children}</PhoneFrame>
