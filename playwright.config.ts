@@ -2,20 +2,17 @@ import { defineConfig } from '@playwright/test';
 
 import { findChromiumPath } from './dev/printing/launchChromium';
 
-const PREVIEW_URL = 'http://localhost:8181';
 const PDF_LAYOUT_SPEC = 'pdfLayout.spec.ts';
 
-const previewServer = {
-  command: 'npm run dev',
-  url: PREVIEW_URL,
-  reuseExistingServer: !process.env.CI,
-  timeout: 180_000,
-};
+// The global setup builds the preview and sets PREVIEW_URL for the workers. To test a running
+// preview instead, such as that of `npm run dev`, set PREVIEW_URL beforehand.
+const { PREVIEW_URL, PLAYWRIGHT_NO_SERVER } = process.env;
+const needsPreview = !PREVIEW_URL && PLAYWRIGHT_NO_SERVER !== '1';
 
 export default defineConfig({
   testDir: '__tests__/e2e',
-  // The first page load includes Metro's cold build.
-  timeout: 180_000,
+  globalSetup: needsPreview ? './__tests__/e2e/support/startPreview.ts' : undefined,
+  timeout: 240_000,
   expect: { timeout: 15_000 },
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
@@ -25,8 +22,14 @@ export default defineConfig({
     {
       name: 'preview',
       testIgnore: PDF_LAYOUT_SPEC,
-      use: { baseURL: PREVIEW_URL, viewport: { width: 390, height: 844 }, locale: 'en-GB' },
+      fullyParallel: true,
+      use: {
+        baseURL: PREVIEW_URL,
+        viewport: { width: 390, height: 844 },
+        locale: 'en-GB',
+        actionTimeout: 30_000,
+        screenshot: 'only-on-failure',
+      },
     },
   ],
-  webServer: process.env.PLAYWRIGHT_NO_SERVER === '1' ? undefined : previewServer,
 });

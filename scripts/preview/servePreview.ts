@@ -7,6 +7,7 @@ import path from 'node:path';
 import { handlePrintRequest } from '../../dev/printing/handlePrintRequest';
 
 const HOST = '127.0.0.1';
+const ANY_FREE_PORT = 0;
 const INDEX_PATH = '/index.html';
 const CONTENT_TYPES: Record<string, string> = {
   '.css': 'text/css',
@@ -22,7 +23,7 @@ export interface PreviewServer {
 }
 
 /** Serves the files of `exportDirectory` and `POST /print`. Any other path gets index.html. */
-export async function servePreview(exportDirectory: string, port: number): Promise<PreviewServer> {
+export async function servePreview(exportDirectory: string): Promise<PreviewServer> {
   const filesByUrlPath = readFiles(exportDirectory);
   const server = createServer((request, response) =>
     handlePrintRequest(request, response, () => {
@@ -32,7 +33,7 @@ export async function servePreview(exportDirectory: string, port: number): Promi
       response.writeHead(200, { 'Content-Type': contentType }).end(filesByUrlPath.get(urlPath));
     }),
   );
-  await once(server.listen(port, HOST), 'listening');
+  await once(server.listen(ANY_FREE_PORT, HOST), 'listening');
 
   return {
     url: `http://${HOST}:${(server.address() as AddressInfo).port}`,

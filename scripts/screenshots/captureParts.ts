@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 /** Covers transitions, ripples and the form's delayed scrolling. */
 const SETTLE_DELAY_MS = 500;
-const MAX_PART_COUNT = 6;
+const MAX_PART_COUNT = 4;
 
 /** Writes `<pathPrefix>.png`, and for a long screen `<pathPrefix>-2.png` and so on. */
 export async function captureParts(page: Page, pathPrefix: string, isLong: boolean) {

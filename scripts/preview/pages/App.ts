@@ -5,6 +5,7 @@ import type { Switches } from '@/dev/types';
 import type { StepId } from '@/domain/workflow/steps';
 import type { Language } from '@/types/profile';
 import type { ReportDetails } from '@/types/report';
+import type { DeviceLocale } from '@/types/services';
 import { createLocalization } from '@/utils/localization';
 
 import { ChecklistPage } from './ChecklistPage';
@@ -15,6 +16,10 @@ import { StringsPage } from './StringsPage';
 
 export const BROWSER_LOCALES: Record<Language, string> = { en: 'en-GB', de: 'de-DE' };
 
+const DEVICE_LOCALES: Record<Language, DeviceLocale> = {
+  en: { languageCodes: ['en'], regionCode: 'GB', decimalSeparator: '.' },
+  de: { languageCodes: ['de'], regionCode: 'DE', decimalSeparator: ',' },
+};
 const HIDDEN = { state: 'hidden' } as const;
 const PDF_TIMEOUT_MS = 90_000;
 
@@ -32,8 +37,7 @@ export class App extends Controls {
   readonly signatures = new SignaturesPage(this.page, this.t);
 
   constructor(page: Page, language: Language) {
-    const deviceLocale = { languageCodes: [language], regionCode: null, decimalSeparator: null };
-    super(page, createLocalization(language, deviceLocale).t);
+    super(page, createLocalization(language, DEVICE_LOCALES[language]).t);
     this.language = language;
   }
 

@@ -13,6 +13,12 @@ export class ChecklistPage extends Controls {
     return this.getRadio(this.t(`verdict.${verdict}`), this.getCard(itemText)).click();
   }
 
+  /** Jumps to the second group first, because the list renders only the rows near the viewport. */
+  async openCustomItemSheet(): Promise<void> {
+    await this.getGroupChip('ac').click();
+    await this.getButton(this.t('checklist.addItem')).first().click();
+  }
+
   openCamera(itemText: string): Promise<void> {
     return this.getButton(this.t('camera.addPhoto'), this.getCard(itemText)).click();
   }

@@ -5,11 +5,6 @@ import type { ScreenState } from '../types';
 const STEP_PATH = '/visual-inspection';
 const getCameraPath: GetSubpath = ({ checklistItems }) => `/camera/${checklistItems[0]?.id}`;
 
-async function openCustomItemSheet(app: App) {
-  await app.checklist.getGroupChip('ac').click();
-  await app.getButton(app.t('checklist.addItem')).first().click();
-}
-
 async function openPhotoViewer(app: App) {
   await app.getRow(app.t('photo.position', { number: 1, total: 3 })).click();
 }
@@ -18,11 +13,14 @@ export const CHECKLIST_STATES: ScreenState[] = [
   { name: 'checklist-empty', open: openSample('empty', STEP_PATH) },
   { name: 'checklist-filled', open: openSample('illustrated', STEP_PATH), isLong: true },
   { name: 'checklist-locked', open: openSample('completed', STEP_PATH) },
-  { name: 'checklist-custom-item', open: openSample('halfway', STEP_PATH, openCustomItemSheet) },
+  {
+    name: 'checklist-custom-item',
+    open: openSample('halfway', STEP_PATH, (app) => app.checklist.openCustomItemSheet()),
+  },
   {
     name: 'checklist-custom-item-invalid',
     open: openSample('halfway', STEP_PATH, async (app) => {
-      await openCustomItemSheet(app);
+      await app.checklist.openCustomItemSheet();
       await app.tapButton(app.t('common.done'));
     }),
   },
@@ -36,7 +34,7 @@ export const CHECKLIST_STATES: ScreenState[] = [
     open: openSample('empty', getCameraPath, async (app) => {
       await app.setSwitches({ isStorageFull: true });
       await app.tapButton(app.t('camera.shutter'));
-      await app.getText(app.t('camera.storageFull')).waitFor();
+      await app.getText(app.t('camera.storageFull.title')).waitFor();
     }),
   },
   { name: 'photo-caption', open: openSample('illustrated', STEP_PATH, openPhotoViewer) },
