@@ -6,8 +6,8 @@ const PDF_LAYOUT_SPEC = 'pdfLayout.spec.ts';
 
 // The global setup builds the preview and sets PREVIEW_URL for the workers. To test a running
 // preview instead, such as that of `npm run dev`, set PREVIEW_URL beforehand.
-const { PREVIEW_URL, PLAYWRIGHT_NO_SERVER } = process.env;
-const needsPreview = !PREVIEW_URL && PLAYWRIGHT_NO_SERVER !== '1';
+const previewUrl = process.env.PREVIEW_URL;
+const needsPreview = !previewUrl && process.env.PLAYWRIGHT_NO_SERVER !== '1';
 
 export default defineConfig({
   testDir: '__tests__/e2e',
@@ -24,7 +24,7 @@ export default defineConfig({
       testIgnore: PDF_LAYOUT_SPEC,
       fullyParallel: true,
       use: {
-        baseURL: PREVIEW_URL,
+        baseURL: previewUrl,
         viewport: { width: 390, height: 844 },
         locale: 'en-GB',
         actionTimeout: 30_000,
