@@ -13,6 +13,7 @@ interface IconButtonProps {
 }
 
 const ICON_SIZE = 22;
+const DISABLED_OPACITY = 0.3;
 
 export function IconButton({
   icon: Icon,
@@ -23,7 +24,9 @@ export function IconButton({
 }: IconButtonProps) {
   return (
     <PaperIconButton
-      icon={() => <Icon size={ICON_SIZE} color={color} />}
+      icon={() => (
+        <Icon size={ICON_SIZE} color={color} opacity={isDisabled ? DISABLED_OPACITY : 1} />
+      )}
       iconColor={color}
       size={ICON_SIZE}
       accessibilityLabel={label}

@@ -19,9 +19,9 @@ interface LinkRowProps {
 export function LinkRow({ leading, title, detail, onPress, children }: LinkRowProps) {
   return (
     <Touchable onPress={onPress} style={styles.row}>
-      {leading}
+      <View style={styles.leading}>{leading}</View>
       <View style={styles.texts}>
-        <AppText variant="strong">{title}</AppText>
+        <AppText variant="medium">{title}</AppText>
         {detail ? (
           <AppText variant="detail" color={cardColors.secondaryText}>
             {detail}
@@ -40,6 +40,12 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
+  },
+  // Stays beside the first lines of a long text.
+  leading: {
+    alignSelf: 'flex-start',
+    minHeight: sizes.touchTarget - spacing.xs,
+    justifyContent: 'center',
   },
   texts: { flex: 1, gap: 2 },
 });

@@ -74,6 +74,7 @@ export const typography = {
   title: { fontFamily: fonts.semiBold, fontSize: 17, lineHeight: 22 },
   button: { fontFamily: fonts.semiBold, fontSize: 16, lineHeight: 20 },
   strong: { fontFamily: fonts.semiBold, fontSize: 15, lineHeight: 21 },
+  medium: { fontFamily: fonts.medium, fontSize: 15, lineHeight: 21 },
   body: { fontFamily: fonts.regular, fontSize: 15, lineHeight: 21 },
   label: { fontFamily: fonts.medium, fontSize: 13, lineHeight: 18 },
   detail: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },

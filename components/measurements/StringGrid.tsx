@@ -82,7 +82,7 @@ const StringCell = memo(function StringCell({
       onPress={() => router.navigate(routes.string(measurement.reportId, measurement.id))}
       style={[styles.cell, { backgroundColor: fill }]}
     >
-      <AppText variant="badge" color={text} numberOfLines={1}>
+      <AppText variant="badge" color={text} numberOfLines={1} ellipsizeMode="head">
         {measurement.label.trim() || '–'}
       </AppText>
       <Icon size={15} color={text} />

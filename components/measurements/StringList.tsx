@@ -1,15 +1,15 @@
 import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { ReportProps } from '@/components/navigation/ReportLoader';
 import { SectionTitle } from '@/components/SectionTitle';
 import { spacing } from '@/constants/theme';
-import { useLocalization } from '@/contexts/LocalizationContext';
 import { assessStrings } from '@/domain/checks/assessStrings';
 import type { Inverter } from '@/types/report';
-import { getInverterName } from '@/utils/describeEquipment';
+import { getProductName } from '@/utils/describeEquipment';
 import { useAddStrings } from '@/utils/hooks/useAddStrings';
 import { routes } from '@/utils/routes';
 import { joinParts } from '@/utils/text';
@@ -24,7 +24,7 @@ import { StringSummaryRow } from './StringSummaryRow';
 import { StringWarnings } from './StringWarnings';
 
 export function StringList({ details }: ReportProps) {
-  const localization = useLocalization();
+  const { t } = useTranslation();
   const { addStringToInverter } = useAddStrings(details);
   const [setupInverter, setSetupInverter] = useState<Inverter | null>(null);
   const [listWidth, setListWidth] = useState<number>();
@@ -59,12 +59,15 @@ export function StringList({ details }: ReportProps) {
       case 'warnings':
         return <StringWarnings details={details} />;
       case 'title': {
-        const inverterName = getInverterName(row.inverter, row.inverterNumber, localization);
-        const mpptName =
-          row.mppt !== undefined && localization.t('string.mppt', { number: row.mppt });
+        const { inverter, inverterNumber, mppt } = row;
+        const title = joinParts([
+          t('inverter.numbered', { number: inverterNumber }),
+          mppt !== undefined && t('string.mppt', { number: mppt }),
+          row.isFirst && getProductName(inverter),
+        ]);
         return (
           <View style={styles.title}>
-            <SectionTitle title={joinParts([inverterName, mpptName])} />
+            <SectionTitle title={title} />
           </View>
         );
       }

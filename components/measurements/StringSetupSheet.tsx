@@ -74,7 +74,7 @@ function StringSetupPanel({ details, inverter, onClose }: StringSetupSheetProps)
       <AppText color={cardColors.secondaryText}>
         {isAlreadySetUp ? t('stringSetup.nothingToAdd') : summary}
       </AppText>
-      <FieldRow minFieldWidth={130}>
+      <FieldRow minFieldWidth={120}>
         <NumberField
           name="stringsPerMppt"
           value={stringsPerMppt}

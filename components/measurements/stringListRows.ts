@@ -6,7 +6,7 @@ import type { Inverter, ReportDetails } from '@/types/report';
 export type StringListRow = { key: string } & (
   | { kind: 'conditions' | 'empty' | 'grid_title' | 'warnings' }
   | { kind: 'grid'; assessments: StringAssessment[]; isLast: boolean }
-  | { kind: 'title'; inverter: Inverter; inverterNumber: number; mppt?: number }
+  | { kind: 'title'; inverter: Inverter; inverterNumber: number; mppt?: number; isFirst: boolean }
   | { kind: 'string'; assessment: StringAssessment; isFirst: boolean; isLast: boolean }
   | { kind: 'actions'; inverter: Inverter; hasStrings: boolean }
 );
@@ -37,11 +37,11 @@ export function createStringListRows(
       const { id, mppt } = assessment.measurement;
       const isFirst = strings[index - 1]?.measurement.mppt !== mppt;
       const isLast = strings[index + 1]?.measurement.mppt !== mppt;
-      if (isFirst) rows.push({ ...title, key: `title-${id}`, mppt });
+      if (isFirst) rows.push({ ...title, key: `title-${id}`, mppt, isFirst: index === 0 });
       rows.push({ kind: 'string', key: id, assessment, isFirst, isLast });
     });
     if (isReportLocked(details)) return;
-    if (strings.length === 0) rows.push({ ...title, key: `title-${inverter.id}` });
+    if (strings.length === 0) rows.push({ ...title, key: `title-${inverter.id}`, isFirst: true });
     rows.push({ kind: 'actions', key: inverter.id, inverter, hasStrings: strings.length > 0 });
   });
   return rows;

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
@@ -50,7 +50,7 @@ export const ReportList = memo(function ReportList({ reports }: ReportListProps)
           keyExtractor={({ id }) => id}
           maintainVisibleContentPosition={WITHOUT_SCROLL_ANCHOR}
           keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
+          onScrollBeginDrag={Keyboard.dismiss}
           contentContainerStyle={styles.list}
         />
       )}

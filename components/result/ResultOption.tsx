@@ -8,6 +8,7 @@ import { RESULT_APPEARANCES } from '@/constants/appearances';
 import { CircleDotIcon, CircleIcon } from '@/constants/icons';
 import { cardColors, cardTones, radii, spacing } from '@/constants/theme';
 import type { InspectionResult } from '@/types/report';
+import { useIsCompact } from '@/utils/hooks/useIsCompact';
 
 interface ResultOptionProps {
   result: InspectionResult;
@@ -20,6 +21,7 @@ export function ResultOption({ result, detail, isSelected, onPress }: ResultOpti
   const { t } = useTranslation();
   const { tone, icon } = RESULT_APPEARANCES[result];
   const { text, fill } = cardTones[tone];
+  const isCompact = useIsCompact();
   const RadioIcon = isSelected ? CircleDotIcon : CircleIcon;
   return (
     <Touchable
@@ -30,7 +32,12 @@ export function ResultOption({ result, detail, isSelected, onPress }: ResultOpti
       onPress={onPress}
       style={[styles.option, isSelected && { borderColor: text, backgroundColor: fill }]}
     >
-      <IconCircle icon={icon} colors={{ text, fill: isSelected ? cardColors.background : fill }} />
+      {!isCompact && (
+        <IconCircle
+          icon={icon}
+          colors={{ text, fill: isSelected ? cardColors.background : fill }}
+        />
+      )}
       <View style={styles.texts}>
         <AppText variant="strong">{t(`result.${result}`)}</AppText>
         <AppText variant="detail" color={cardColors.secondaryText}>

@@ -69,7 +69,11 @@ export function SignatureCard({ role, defaultName, isSaving, onConfirm }: Signat
         name={`${role}Signature`}
         error={isSubmitted && !hasStroke ? t('signing.strokeRequired') : undefined}
       >
-        <SignaturePad drawing={drawing} label={t(`signing.pad.${role}`)} />
+        <SignaturePad
+          drawing={drawing}
+          hasError={isSubmitted && !hasStroke}
+          label={t(`signing.pad.${role}`)}
+        />
       </FieldFrame>
       <ButtonRow>
         <Button variant="secondary" label={t('common.clear')} onPress={clearSignature} />

@@ -5,7 +5,7 @@ import Animated from 'react-native-reanimated';
 import Svg, { Line, Path } from 'react-native-svg';
 
 import { AppText } from '@/components/AppText';
-import { cardColors, radii, spacing } from '@/constants/theme';
+import { cardColors, radii, solidColors, spacing } from '@/constants/theme';
 import {
   SIGNATURE_HEIGHT,
   SIGNATURE_STROKE_WIDTH,
@@ -14,6 +14,12 @@ import {
 } from '@/domain/signaturePath';
 
 import type { SignatureDrawing } from './useSignatureDrawing';
+
+interface SignaturePadProps {
+  drawing: SignatureDrawing;
+  label: string;
+  hasError: boolean;
+}
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
@@ -27,7 +33,7 @@ export const STROKE_PROPS = {
 const BASELINE_Y = 215;
 const BASELINE_INSET = 36;
 
-export function SignaturePad({ drawing, label }: { drawing: SignatureDrawing; label: string }) {
+export function SignaturePad({ drawing, label, hasError }: SignaturePadProps) {
   const { t } = useTranslation();
   return (
     <GestureDetector gesture={drawing.gesture}>
@@ -37,7 +43,7 @@ export function SignaturePad({ drawing, label }: { drawing: SignatureDrawing; la
         aria-label={label}
         collapsable={false}
         onLayout={drawing.handleLayout}
-        style={styles.pad}
+        style={[styles.pad, hasError && styles.invalidPad]}
       >
         <View style={styles.content}>
           <Svg width="100%" height="100%" viewBox={SIGNATURE_VIEW_BOX}>
@@ -80,6 +86,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     backgroundColor: cardColors.inset,
   },
+  invalidPad: { borderWidth: 2, borderColor: solidColors.error },
   content: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
   prompt: { position: 'absolute', bottom: spacing.sm, alignSelf: 'center' },
 });

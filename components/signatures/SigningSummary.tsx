@@ -88,7 +88,7 @@ function SummarySection({ title, children }: { title: string; children: ReactNod
 const styles = StyleSheet.create({
   badge: { alignItems: 'flex-start' },
   section: {
-    gap: spacing.xs,
+    gap: spacing.sm,
     paddingTop: spacing.md,
     borderTopWidth: 1,
     borderTopColor: cardColors.divider,

@@ -37,7 +37,7 @@ export function ComparisonCard({
   const { t } = useTranslation();
   return (
     <Card title={t(`check.title.${name}`)} accessory={<DeviationBadge check={check} />}>
-      <FieldRow minFieldWidth={120}>
+      <FieldRow>
         <NumberField
           name={name}
           value={value}

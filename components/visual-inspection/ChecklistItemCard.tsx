@@ -10,7 +10,7 @@ import { TextField } from '@/components/form/TextField';
 import { IconButton } from '@/components/IconButton';
 import { PencilIcon } from '@/constants/icons';
 import { TEXT_LIMITS } from '@/constants/limits';
-import { fonts, frameColors, spacing } from '@/constants/theme';
+import { frameColors, spacing } from '@/constants/theme';
 import { isCustomItem } from '@/domain/workflow/checklist';
 import type { ChecklistItem, Photo, Verdict } from '@/types/report';
 import { useIsCompact } from '@/utils/hooks/useIsCompact';
@@ -67,7 +67,7 @@ export const ChecklistItemCard = memo(function ChecklistItemCard({
       <View style={styles.row}>
         <View style={styles.main}>
           <View style={styles.header}>
-            <AppText id={textId} style={styles.text}>
+            <AppText id={textId} variant="medium" style={styles.text}>
               {item.text}
             </AppText>
             {isCustomItem(item) && !isReadOnly && (
@@ -115,7 +115,7 @@ const styles = StyleSheet.create({
   card: { padding: 14, gap: 10 },
   linkedCard: { padding: 11, borderWidth: 3, borderColor: frameColors.accent },
   header: { flexDirection: 'row' },
-  text: { flex: 1, fontFamily: fonts.medium },
+  text: { flex: 1 },
   editButton: { marginTop: -spacing.md, marginBottom: -10, marginRight: -spacing.xs },
   row: { flexDirection: 'row', gap: 2 },
   main: { flex: 1, justifyContent: 'space-between', gap: 10 },

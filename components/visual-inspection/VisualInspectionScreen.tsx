@@ -117,7 +117,10 @@ function ChecklistScrollView(props: ScrollViewProps) {
       {...props}
       bottomOffset={KEYBOARD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+      onScrollBeginDrag={(event) => {
+        Keyboard.dismiss();
+        props.onScrollBeginDrag?.(event);
+      }}
     />
   );
 }
