@@ -3,7 +3,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import type { RelativePath } from '@/types/report';
 import type { FileStore } from '@/types/services';
 
-const DIRECTORIES_PER_TASK = 20;
+const DIRECTORIES_PER_TASK = 10;
 
 export const fileStore: FileStore = {
   getUri: (path) => getFile(path).uri,
@@ -33,21 +33,22 @@ function prepareDestination(path: RelativePath): File {
 }
 
 /** Joins names instead of trimming URIs, which iOS may list under the alias `/private/var`. */
-async function listFiles(rootPath: RelativePath): Promise<RelativePath[]> {
-  const filePaths: RelativePath[] = [];
-  const directoryPaths = [rootPath];
-  // Subdirectories are appended while the loop runs.
-  for (const [index, directoryPath] of directoryPaths.entries()) {
+async function listFiles(directoryPath: RelativePath): Promise<RelativePath[]> {
+  const directory = new Directory(Paths.document, directoryPath);
+  if (!directory.exists) return [];
+  const paths: RelativePath[] = [];
+  for (const [index, entry] of directory.list().entries()) {
+    const path = `${directoryPath}/${entry.name}`;
+    if (!(entry instanceof Directory)) {
+      paths.push(path);
+      continue;
+    }
     // Listing is synchronous. Yielding keeps the screen responsive with thousands of reports.
     if ((index + 1) % DIRECTORIES_PER_TASK === 0)
       await new Promise((resolve) => setTimeout(resolve));
-    const directory = new Directory(Paths.document, directoryPath);
-    for (const entry of directory.exists ? directory.list() : []) {
-      const paths = entry instanceof Directory ? directoryPaths : filePaths;
-      paths.push(`${directoryPath}/${entry.name}`);
-    }
+    paths.push(...(await listFiles(path)));
   }
-  return filePaths;
+  return paths;
 }
 
 function deleteIfExists(entry: File | Directory): void {

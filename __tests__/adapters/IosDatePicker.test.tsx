@@ -2,8 +2,9 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { PaperProvider } from 'react-native-paper';
 
 import { IosDatePicker } from '@/adapters/IosDatePicker';
-import { DoubleTapProvider } from '@/contexts/DoubleTapContext';
+import { DialogProvider } from '@/contexts/DialogContext';
 import { LocalizationProvider } from '@/contexts/LocalizationContext';
+import { SheetProvider } from '@/contexts/SheetContext';
 
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 
@@ -12,11 +13,13 @@ const DEVICE_LOCALE = { languageCodes: ['en'], regionCode: 'GB', decimalSeparato
 function renderPicker(props) {
   render(
     <LocalizationProvider preference="en" deviceLocale={DEVICE_LOCALE}>
-      <DoubleTapProvider>
-        <PaperProvider>
-          <IosDatePicker title="Date" initialDate="2027-01-08" locale="en-GB" {...props} />
-        </PaperProvider>
-      </DoubleTapProvider>
+      <DialogProvider>
+        <SheetProvider>
+          <PaperProvider>
+            <IosDatePicker title="Date" initialDate="2027-01-08" locale="en-GB" {...props} />
+          </PaperProvider>
+        </SheetProvider>
+      </DialogProvider>
     </LocalizationProvider>,
   );
 }
