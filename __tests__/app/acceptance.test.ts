@@ -62,7 +62,7 @@ test('acceptance check 4: 340 V against the expected 376.0 V flags the string', 
   await openUnmeasuredString();
 
   await typeText('Module temperature', '45');
-  expect(withinCard('Open-circuit voltage').getByText('376.0')).toBeOnTheScreen();
+  expect(withinCard('Open-circuit voltage').getByText('376.0 V')).toBeOnTheScreen();
 
   await typeText('Voc measured', '340');
   await pressButton('Back');

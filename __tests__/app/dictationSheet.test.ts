@@ -1,4 +1,4 @@
-import { screen, within } from '@testing-library/react-native';
+import { isHiddenFromAccessibility, screen, within } from '@testing-library/react-native';
 
 import {
   buildLocalization,
@@ -83,7 +83,23 @@ test('unrecognised text is shown and not assigned', async () => {
   expect(screen.getAllByRole('listitem')).toHaveLength(1);
 });
 
+test('the open sheet hides the form from screen readers', async () => {
+  await dictateReadings(SENTENCE);
+
+  const input = screen.getByLabelText('Voc measured', { includeHiddenElements: true });
+  expect(isHiddenFromAccessibility(input)).toBe(true);
+});
+
 describe('closing the sheet', () => {
+  test('hides it from screen readers while the question is open', async () => {
+    await dictateReadings(SENTENCE);
+    const input = getInput('Readings');
+
+    await pressButton('Close');
+
+    expect(isHiddenFromAccessibility(input)).toBe(true);
+  });
+
   test('keeps the text when the user answers Keep', async () => {
     await dictateReadings(SENTENCE);
 

@@ -38,7 +38,8 @@ describe('with a full storage', () => {
 
     await pressButton('Take photo');
 
-    expect(screen.getByText('Not enough storage – photo not saved')).toBeOnTheScreen();
+    const dialog = withinDialog('Not enough storage – photo not saved');
+    expect(dialog.getByText(/^Free up some space/)).toBeOnTheScreen();
     expect((await loadStoredReport(phone)).photos).toEqual([]);
   });
 

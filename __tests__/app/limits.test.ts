@@ -102,6 +102,16 @@ describe('text limits', () => {
     },
   );
 
+  test('leaving the screen with text over the limit says that it was not saved', async () => {
+    await openReport('system-data', details);
+    await typeText('City', 'x'.repeat(201));
+
+    await pressButton('Back');
+
+    const dialog = withinDialog('Text too long, not saved');
+    expect(dialog.getByText(/^“City” was longer than 200 characters/)).toBeOnTheScreen();
+  });
+
   test('dictated readings over 2000 characters show a message and cannot be applied', async () => {
     await openReport('strings/string-1', details);
     await pressButton('Dictate');

@@ -19,14 +19,16 @@ import { chooseOption, pressButton, typeText, waitForApp, withinCard } from '@/t
 /** Runs `action`, and returns the props of each render of the native `component` during it. */
 async function recordRenders(component, action) {
   const render = jest.spyOn(component.prototype, 'render');
-  await action();
-  const renderedProps = render.mock.contexts.map(({ props }) => props);
-  render.mockRestore();
-  return renderedProps;
+  try {
+    await action();
+    return render.mock.contexts.map(({ props }) => props);
+  } finally {
+    render.mockRestore();
+  }
 }
 
-function listDistinctLabels(renderedProps) {
-  return [...new Set(renderedProps.map((props) => props['aria-label']))];
+function listDistinctValues(renderedProps, propName) {
+  return [...new Set(renderedProps.map((props) => props[propName]))];
 }
 
 test('start-up runs the same statements for 2 and for 60 reports', async () => {
@@ -68,7 +70,7 @@ describe.each([2, 500])('a keystroke in a report of %i strings', (stringCount) =
 
     const renders = await recordRenders(TextInput, () => typeText('Voc measured', '375'));
 
-    expect(listDistinctLabels(renders)).toEqual(['Voc measured']);
+    expect(listDistinctValues(renders, 'aria-label')).toEqual(['Voc measured']);
   });
 });
 
@@ -90,7 +92,10 @@ describe('a verdict tap', () => {
 
     const renders = await recordRenders(View, () => chooseOption('Pass', withinCard(itemText)));
 
-    expect(listDistinctLabels(renders.filter(({ role }) => role === 'group'))).toEqual([itemText]);
+    const rowRenders = renders.filter(({ role }) => role === 'group');
+    expect(listDistinctValues(rowRenders, 'aria-labelledby')).toEqual([
+      screen.getByText(itemText).props.id,
+    ]);
   });
 });
 

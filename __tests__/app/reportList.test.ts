@@ -83,6 +83,14 @@ describe('overview', () => {
     expect(tile).toHaveTextContent(/System data.*In progress/);
   });
 
+  test('the date does not break across lines', async () => {
+    await openReport('', buildSignableReport());
+
+    expect(
+      screen.getByText(/8\u00A0Jan\u00A02027/, { normalizer: (text) => text }),
+    ).toBeOnTheScreen();
+  });
+
   test('Continue opens the first incomplete step', async () => {
     await openReport('', buildSignableReport({ strings: [], report: { result: 'none' } }));
 

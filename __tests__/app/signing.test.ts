@@ -112,6 +112,12 @@ test('the suggested next inspection is four years later', async () => {
   expect((await loadStoredReport(phone)).report.nextInspectionDate).toBe('2031-01-08');
 });
 
+test('the summary of a report without defects says so', async () => {
+  await openReport('signatures', buildSignableReport());
+
+  expect(withinCard('What you are signing').getByText('No defects recorded.')).toBeOnTheScreen();
+});
+
 describe('a signature', () => {
   test('needs a stroke', async () => {
     const phone = await openReport('signatures', buildSignableReport());
@@ -130,6 +136,17 @@ describe('a signature', () => {
 
     expect(screen.getByRole('alert', { name: /^Enter the name/ })).toBeOnTheScreen();
     expect((await loadStoredReport(phone)).signatures).toEqual([]);
+  });
+
+  test('loses its unconfirmed stroke when another screen opens', async () => {
+    await openReport('signatures', buildFlaggedReport({ result: 'failed' }));
+    await drawStroke('inspector');
+
+    await pressButton(/^String 1\.1\.1: Voc/);
+    await pressButton('Back');
+    await pressButton('Confirm', withinCard('Inspector'));
+
+    expect(screen.getByRole('alert', { name: 'Sign in the box above' })).toBeOnTheScreen();
   });
 
   test('loses its stroke on Clear', async () => {

@@ -1,6 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildModuleSpec, buildNewReport, buildSignableReport, buildString } from '@/test/builders';
+import {
+  buildInverter,
+  buildModuleSpec,
+  buildNewReport,
+  buildSignableReport,
+  buildString,
+} from '@/test/builders';
 import { PICKED_DATE } from '@/test/fakes/createFakePhone';
 import { getFocusedLabel } from '@/test/fakes/nativeViews';
 import { loadStoredReport, openReport } from '@/test/renderApp';
@@ -11,6 +17,7 @@ import {
   pressButton,
   pressNextKey,
   typeText,
+  waitForApp,
   withinDialog,
 } from '@/test/userActions';
 
@@ -80,8 +87,23 @@ describe('system data', () => {
     });
   });
 
+  test('deleting an inverter renumbers the generated string labels', async () => {
+    const inverters = buildRows(2, 'inverter', buildInverter);
+    const strings = [buildString({ inverterId: 'inverter-2', label: '2.1.1' })];
+    const phone = await openReport(
+      'inverters/inverter-1',
+      buildSignableReport({ inverters, strings }),
+    );
+
+    await pressButton('Delete');
+    await pressButton('Delete', withinDialog('Delete this inverter?'));
+
+    expect((await loadStoredReport(phone)).strings[0].label).toBe('1.1.1');
+  });
+
   describe('with a string on MPPT 2', () => {
     const strings = [buildString({ mppt: 2, label: '1.2.1' })];
+    const refusal = 'Not changed: MPPT 2 is in use. Move these strings first: 1.2.1';
 
     test('an MPPT count of 1 is refused on blur', async () => {
       const phone = await openReport('inverters/inverter-1', buildSignableReport({ strings }));
@@ -89,9 +111,17 @@ describe('system data', () => {
       await typeText('MPPT count', '1');
       await leaveField();
 
-      const message = 'Enter at least 2, or move these strings first: 1.2.1';
-      expect(screen.getByRole('alert', { name: message })).toBeOnTheScreen();
+      expect(screen.getByRole('alert', { name: refusal })).toBeOnTheScreen();
       expect((await loadStoredReport(phone)).inverters[0].mpptCount).toBe(2);
+    });
+
+    test('an MPPT count of 1 is refused after a pause in typing', async () => {
+      await openReport('inverters/inverter-1', buildSignableReport({ strings }));
+
+      await typeText('MPPT count', '1');
+      await waitForApp();
+
+      expect(screen.getByRole('alert', { name: refusal })).toBeOnTheScreen();
     });
 
     test('an MPPT count of 12 can be typed through 1', async () => {

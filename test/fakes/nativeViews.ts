@@ -1,4 +1,5 @@
-import { Keyboard, StyleSheet, TextInput, View } from 'react-native';
+import { cloneElement } from 'react';
+import { Keyboard, StyleSheet, Text, TextInput, View } from 'react-native';
 
 const SCREEN_SIZE = { width: 390, height: 844 };
 const LIST_ROW_HEIGHT = 70;
@@ -18,9 +19,16 @@ export function moveFocus(input) {
   input?.props.onFocus?.({ nativeEvent: {} });
 }
 
-/** React Native's jest mocks have neither focus nor layout. This adds both. */
+/** React Native's jest mocks lack focus, layout and the `id` alias. This adds them. */
 export function simulateNativeViews() {
   Keyboard.dismiss = () => moveFocus(null);
+
+  // Testing Library resolves `aria-labelledby` through `nativeID`, which the real Text sets from `id`.
+  const renderText = Text.prototype.render;
+  Text.prototype.render = function () {
+    const { id, nativeID } = this.props;
+    return cloneElement(renderText.call(this), { nativeID: id ?? nativeID });
+  };
 
   Object.assign(TextInput.prototype, {
     focus() {
