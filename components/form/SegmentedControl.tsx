@@ -73,7 +73,7 @@ const styles = StyleSheet.create({
   segment: {
     flexGrow: 1,
     minHeight: sizes.touchTarget,
-    minWidth: 68,
+    minWidth: 58,
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',

@@ -66,5 +66,5 @@ const styles = StyleSheet.create({
   row: { minHeight: 58, flexDirection: 'row', alignItems: 'center', padding: spacing.xs },
   rowWithoutBack: { paddingLeft: spacing.lg, gap: 10 },
   titles: { flex: 1 },
-  lastTitles: { paddingRight: spacing.md },
+  lastTitles: { marginRight: spacing.md },
 });
