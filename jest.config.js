@@ -20,8 +20,6 @@ function createPhoneProject(platform) {
     ...sharedOptions,
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    // expo-font imports expo-asset without declaring it. Metro also finds it among expo's packages.
-    modulePaths: ['<rootDir>/node_modules/expo/node_modules'],
     moduleNameMapper: {
       ...sharedOptions.moduleNameMapper,
       // Metro uses the source too. The CommonJS build has lost its worklet directives.

@@ -64,8 +64,8 @@ export function KeyFigures({ details, steps }: { details: ReportDetails; steps: 
 }
 
 const styles = StyleSheet.create({
-  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  figure: { flexGrow: 1, minWidth: 44 },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.lg },
+  figure: { flexGrow: 1, minWidth: 32 },
   segments: { flexDirection: 'row', gap: spacing.xs },
   segment: { flex: 1, height: 6, borderRadius: radii.round, backgroundColor: frameColors.border },
   completeSegment: { backgroundColor: frameColors.accent },

@@ -20,6 +20,8 @@ export function SwipeableReportCard({ report }: { report: ReportSummary }) {
   const swipeableRef = useRef<SwipeableMethods>(null);
   // The release of a swipe can also arrive as a press on the card.
   const isSwiped = useRef(false);
+  // The actions cost as much to render as the card, so they wait for the first swipe.
+  const [hasSwipeActions, setHasSwipeActions] = useState(false);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const menuActions = useReportActions().listMenuActions(report);
 
@@ -33,22 +35,23 @@ export function SwipeableReportCard({ report }: { report: ReportSummary }) {
   function renderSwipeActions() {
     return (
       <View style={styles.actions} aria-hidden>
-        {menuActions.map(({ label, icon: Icon, isDestructive, onPress }) => (
-          <Touchable
-            key={label}
-            focusable={false}
-            style={[styles.action, isDestructive && styles.destructiveAction]}
-            onPress={() => {
-              swipeableRef.current?.close();
-              onPress();
-            }}
-          >
-            <Icon size={22} color={frameColors.text} />
-            <AppText variant="badge" color={frameColors.text} maxFontSizeMultiplier={1.2}>
-              {label}
-            </AppText>
-          </Touchable>
-        ))}
+        {hasSwipeActions &&
+          menuActions.map(({ label, icon: Icon, isDestructive, onPress }) => (
+            <Touchable
+              key={label}
+              focusable={false}
+              style={[styles.action, isDestructive && styles.destructiveAction]}
+              onPress={() => {
+                swipeableRef.current?.close();
+                onPress();
+              }}
+            >
+              <Icon size={22} color={frameColors.text} />
+              <AppText variant="badge" color={frameColors.text} maxFontSizeMultiplier={1.2}>
+                {label}
+              </AppText>
+            </Touchable>
+          ))}
       </View>
     );
   }
@@ -59,7 +62,10 @@ export function SwipeableReportCard({ report }: { report: ReportSummary }) {
         ref={swipeableRef}
         renderRightActions={renderSwipeActions}
         overshootRight={false}
-        onSwipeableOpenStartDrag={() => (isSwiped.current = true)}
+        onSwipeableOpenStartDrag={() => {
+          isSwiped.current = true;
+          setHasSwipeActions(true);
+        }}
         onSwipeableClose={() => (isSwiped.current = false)}
         childrenContainerStyle={styles.card}
       >
@@ -84,9 +90,9 @@ const styles = StyleSheet.create({
   row: { paddingBottom: spacing.md },
   // Opaque, so that the actions below do not show through the margin or a pressed card.
   card: { paddingHorizontal: spacing.lg, backgroundColor: frameColors.background },
-  actions: { flexDirection: 'row', gap: spacing.sm, paddingRight: spacing.lg },
+  actions: { width: 192, flexDirection: 'row', gap: spacing.sm, paddingRight: spacing.lg },
   action: {
-    width: 84,
+    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,

@@ -45,7 +45,7 @@ export const ScreenHeader = memo(function ScreenHeader({
           />
         )}
         {hasBrandMark && <BrandMark size={34} />}
-        <View style={[styles.titles, !accessory && styles.lastTitles]}>
+        <View style={styles.titles}>
           <AppText variant="header" role="heading" color={frameColors.text} {...textProps}>
             {title}
           </AppText>
@@ -65,6 +65,5 @@ const styles = StyleSheet.create({
   header: { borderBottomWidth: 2, borderBottomColor: frameColors.accent },
   row: { minHeight: 58, flexDirection: 'row', alignItems: 'center', padding: spacing.xs },
   rowWithoutBack: { paddingLeft: spacing.lg, gap: 10 },
-  titles: { flex: 1 },
-  lastTitles: { marginRight: spacing.md },
+  titles: { flex: 1, marginRight: spacing.sm },
 });
