@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Appearance } from '@/constants/appearances';
@@ -11,7 +12,7 @@ interface StatusBadgeProps extends Appearance {
   isUppercase?: boolean;
 }
 
-export function StatusBadge({
+export const StatusBadge = memo(function StatusBadge({
   tone,
   icon: Icon,
   label,
@@ -32,7 +33,7 @@ export function StatusBadge({
       </AppText>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   badge: {

@@ -2,6 +2,7 @@ import type { ReportFiles } from '@/types/pdf';
 import type { InspectorProfile } from '@/types/profile';
 import type { Report } from '@/types/report';
 import type { MailComposer, MailDraft, Services } from '@/types/services';
+import { formatSiteAddress } from '@/utils/formatSiteAddress';
 import type { Localization } from '@/utils/localization';
 import { joinParts } from '@/utils/text';
 
@@ -48,10 +49,7 @@ function writeMessage({
   const { t, formatDate } = localization;
   const date = formatDate(report.inspectionDate);
   const address = EMAIL_ADDRESS.exec(report.customerContact)?.[0];
-  const site = joinParts(
-    [report.siteStreet, joinParts([report.sitePostcode, report.siteCity], ' ')],
-    ', ',
-  );
+  const site = formatSiteAddress(report);
   const subject = joinParts([
     isDraft(report) && t('pdf:draft'),
     `${getReportTitle(report, localization)} ${getReportReference(report)}`,

@@ -7,7 +7,7 @@ import { createProfileRepository } from './profile/createProfileRepository';
 import { createReportRepository } from './reports/createReportRepository';
 import type { StorageContext, StorageServices } from './StorageContext';
 
-/** Rejects with `database_unreadable` or `database_too_new`, and can then be called again. */
+/** Rejects with `database_unreadable`, `database_too_new` or `storage_full`. Can be retried. */
 export async function openStorage(services: StorageServices): Promise<Storage> {
   const context: StorageContext = {
     ...services,

@@ -98,3 +98,9 @@ test('an edit after a failed rollback is committed', async () => {
   const { report } = await loadAfterRestart(device, REPORT_ID);
   expect(report).toMatchObject({ remarks: '', weather: 'sun' });
 });
+
+test('a first start on a full disk reports the full disk', async () => {
+  const device = createFakeDevice();
+  device.setStorageFull(true);
+  await expect(openStorage(device.services)).rejects.toMatchObject({ code: 'storage_full' });
+});

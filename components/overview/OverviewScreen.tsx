@@ -3,12 +3,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { ActionSheet } from '@/components/ActionSheet';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
 import { MissingEntryList } from '@/components/MissingEntryList';
 import type { ReportProps } from '@/components/navigation/ReportLoader';
+import { ReportMenu } from '@/components/ReportMenu';
 import { ReportScreen } from '@/components/screen/ReportScreen';
 import { ArrowRightIcon, EllipsisVerticalIcon } from '@/constants/icons';
 import { frameColors, spacing } from '@/constants/theme';
@@ -16,7 +16,6 @@ import { isReportLocked } from '@/domain/workflow/signing';
 import { findNextStepId, getSteps } from '@/domain/workflow/steps';
 import { getReportName } from '@/utils/getReportName';
 import { useProfile } from '@/utils/hooks/useProfile';
-import { useReportActions } from '@/utils/hooks/useReportActions';
 import { routes } from '@/utils/routes';
 import { joinParts } from '@/utils/text';
 
@@ -26,7 +25,6 @@ import { StepTile } from './StepTile';
 export function OverviewScreen({ details }: ReportProps) {
   const { t } = useTranslation();
   const { report } = details;
-  const actions = useReportActions();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   const steps = getSteps(details, useProfile());
@@ -82,13 +80,7 @@ export function OverviewScreen({ details }: ReportProps) {
           </Card>
         )}
       </ScrollView>
-      {isMenuOpen && (
-        <ActionSheet
-          title={name}
-          actions={actions.listMenuActions(report)}
-          onDismiss={() => setIsMenuOpen(false)}
-        />
-      )}
+      {isMenuOpen && <ReportMenu report={report} onDismiss={() => setIsMenuOpen(false)} />}
     </ReportScreen>
   );
 }

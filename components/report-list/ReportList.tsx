@@ -21,6 +21,9 @@ interface ReportListProps {
 /** With an anchor, a new report would be inserted out of view above the first card. */
 const WITHOUT_SCROLL_ANCHOR = { disabled: true };
 
+/** About one card beyond the screen, since a search keystroke renders every mounted card. */
+const DRAW_DISTANCE = 120;
+
 function renderReport({ item }: { item: ReportSummary }) {
   return <SwipeableReportCard report={item} />;
 }
@@ -49,6 +52,7 @@ export const ReportList = memo(function ReportList({ reports }: ReportListProps)
           renderItem={renderReport}
           keyExtractor={({ id }) => id}
           maintainVisibleContentPosition={WITHOUT_SCROLL_ANCHOR}
+          drawDistance={DRAW_DISTANCE}
           keyboardShouldPersistTaps="handled"
           onScrollBeginDrag={Keyboard.dismiss}
           contentContainerStyle={styles.list}

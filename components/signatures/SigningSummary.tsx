@@ -14,6 +14,7 @@ import { useLocalization } from '@/contexts/LocalizationContext';
 import { findDefects, getOverrideStatus } from '@/domain/workflow/defects';
 import { findUnrecordedEntries } from '@/domain/workflow/signing';
 import { formatFieldValues } from '@/utils/describeEquipment';
+import { formatSiteAddress } from '@/utils/formatSiteAddress';
 import { joinParts } from '@/utils/text';
 
 /** What the customer reads before signing. */
@@ -23,10 +24,7 @@ export function SigningSummary({ details }: ReportProps) {
   const { report } = details;
   const defects = findDefects(details);
   const unrecordedEntries = findUnrecordedEntries(details);
-  const address = joinParts(
-    [report.siteStreet, joinParts([report.sitePostcode, report.siteCity], ' ')],
-    ', ',
-  );
+  const address = formatSiteAddress(report);
 
   return (
     <Card title={t(report.status === 'completed' ? 'signing.signedSummary' : 'signing.summary')}>

@@ -9,9 +9,9 @@ const ELLIPSIS = '…';
 
 /** Breaks `text` into lines of at most `maxWidthPx`: at its line breaks, at spaces, then anywhere. */
 export function wrapText(text: string, style: TextStyle, maxWidthPx: number): string[] {
-  return text
-    .trim()
-    .replace(/\t/g, ' ')
+  const cleanText = text.trim().replace(/\t/g, ' ');
+  if (!LINE_BREAK.test(cleanText)) return wrapParagraph(cleanText, style, maxWidthPx);
+  return cleanText
     .split(LINE_BREAK)
     .flatMap((paragraph) => wrapParagraph(paragraph.trimEnd(), style, maxWidthPx));
 }

@@ -1,4 +1,5 @@
-import { getStorageErrorCode, StorageError } from '@/storage/StorageError';
+import { StorageError } from '@/storage/StorageError';
+import { toStorageError } from '@/storage/toStorageError';
 import type { SqlConnection } from '@/types/services';
 
 import { createDatabase, type Database } from './createDatabase';
@@ -25,7 +26,8 @@ export async function connectDatabase(
     return database;
   } catch (error) {
     await Promise.allSettled([connection?.close()]);
-    if (getStorageErrorCode(error) === 'database_too_new') throw error;
+    const storageError = toStorageError(error);
+    if (['database_too_new', 'storage_full'].includes(storageError.code)) throw storageError;
     throw new StorageError('database_unreadable', `Opening the database failed: ${error}`, {
       cause: error,
     });

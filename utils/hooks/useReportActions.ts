@@ -15,24 +15,22 @@ export function useReportActions() {
   const { t } = useTranslation();
   const { confirmDeletion } = useDialog();
   const isDoubleTap = useDoubleTapCheck();
-  const insertion = useInsertReport();
-  const deletion = useDeleteReport();
+  // These callbacks also run after the menu that started the action has unmounted.
+  const insertion = useInsertReport((reportId) => {
+    returnToReportList();
+    router.push(routes.overview(reportId));
+  });
+  const deletion = useDeleteReport(returnToReportList);
 
   function insertAndOpenReport(sourceReportId: string | null) {
-    if (isDoubleTap('reports') || insertion.isPending) return;
-    insertion.mutate(sourceReportId, {
-      onSuccess: (reportId) => {
-        returnToReportList();
-        router.push(routes.overview(reportId));
-      },
-    });
+    if (!isDoubleTap('reports') && !insertion.isPending) insertion.mutate(sourceReportId);
   }
 
   async function deleteReport(report: ReportSummary) {
     const name = getReportName(report, t);
     const message = t(`reports.delete.${report.status}`, { name });
     if (await confirmDeletion(t('reports.delete.title'), message)) {
-      deletion.mutate(report.id, { onSuccess: returnToReportList });
+      deletion.mutate(report.id);
     }
   }
 

@@ -27,8 +27,8 @@ export function useReportList() {
   });
 }
 
-/** Creates an empty report, or a duplicate of `sourceReportId`, and resolves with its id. */
-export function useInsertReport() {
+/** Creates an empty report, or a duplicate of `sourceReportId`. */
+export function useInsertReport(onInserted: (reportId: string) => void) {
   const { storage, generateId } = useServices();
   const { language } = useLocalization();
   const profile = useProfile();
@@ -53,11 +53,12 @@ export function useInsertReport() {
       queryClient.setQueryData(queryKeys.report(details.report.id), details);
       return details.report.id;
     },
+    onSuccess: (reportId) => onInserted(reportId),
     onError: (error, sourceReportId) => showError(sourceReportId ? 'duplicate' : 'create', error),
   });
 }
 
-export function useDeleteReport() {
+export function useDeleteReport(onDeleted: () => void) {
   const { storage } = useServices();
   const autosaveQueue = useAutosaveQueue();
   const queryClient = useQueryClient();
@@ -66,6 +67,7 @@ export function useDeleteReport() {
     // Does not wait for pending edits: deleting must work while a full disk holds them back.
     mutationFn: (reportId: string) => storage.reports.deleteReport(reportId),
     onSuccess: (_, reportId) => {
+      onDeleted();
       autosaveQueue.discardWrites(reportId);
       void autosaveQueue.writePending();
       queryClient.removeQueries({ queryKey: queryKeys.report(reportId) });
