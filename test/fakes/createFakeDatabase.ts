@@ -6,7 +6,7 @@ import type { RunOperation } from './createOperationControl';
 import { loadSqlJs } from './loadSqlJs';
 
 const WRITE_PATTERN = /^\s*(INSERT|UPDATE|DELETE)/;
-const GROWTH_PATTERN = /^\s*(INSERT|UPDATE)/;
+const GROWTH_PATTERN = /^\s*(INSERT|UPDATE|CREATE TABLE)/;
 const FULL_MESSAGE = 'Error code 13: database or disk is full';
 
 type RunSql = <Result>(sql: string, execute: (database: Database) => Result) => Promise<Result>;
