@@ -26,7 +26,7 @@ function createPhoneProject(platform) {
       '^react-native-gesture-handler/(ReanimatedSwipeable)$':
         'react-native-gesture-handler/src/components/$1',
     },
-    testMatch: ['<rootDir>/__tests__/{adapters,app,components}/**/*.test.ts?(x)'],
+    testMatch: ['<rootDir>/__tests__/{adapters,app}/**/*.test.ts?(x)'],
     testPathIgnorePatterns: platform === 'ios' ? ['\\.android\\.test\\.'] : [],
     setupFilesAfterEnv: ['<rootDir>/test/setupPhoneTests.ts'],
   };

@@ -30,7 +30,6 @@ export function withinContainer(role, label) {
 }
 
 export const withinCard = (label) => withinContainer('group', label);
-export const withinSheet = (label) => withinContainer('dialog', label);
 export const withinDialog = (label) => withinContainer('alertdialog', label);
 
 function getOnlyMatch(scope, label, isMatch) {

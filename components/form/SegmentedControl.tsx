@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Touchable } from '@/components/Touchable';
 import { CheckIcon, type LucideIcon } from '@/constants/icons';
-import { cardColors, radii, sizes, solidColors, spacing } from '@/constants/theme';
+import { cardColors, radii, sizes, solidColors } from '@/constants/theme';
 import { useServices } from '@/contexts/ServicesContext';
 
 export interface Segment<Value> {
@@ -78,7 +78,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: 2,
     borderRadius: radii.control,
     backgroundColor: cardColors.control,
   },
