@@ -1,5 +1,5 @@
 import { assessStrings, type StringAssessment } from '@/domain/checks/assessStrings';
-import { sortChecklistItems } from '@/domain/workflow/checklist';
+import { groupPhotosByItem, sortChecklistItems } from '@/domain/workflow/checklist';
 import { findDefects, type Defect } from '@/domain/workflow/defects';
 import type { InspectorProfile } from '@/types/profile';
 import type { ChecklistItem, Photo, ReportDetails } from '@/types/report';
@@ -43,12 +43,11 @@ export function createReportContext(input: ReportInput): ReportContext {
 
 /** Photos are numbered in checklist order, so that each item has one range of numbers. */
 function numberItems({ checklistItems, photos }: ReportDetails): NumberedItem[] {
+  const photosByItemId = groupPhotosByItem(photos);
   let photoCount = 0;
   return sortChecklistItems(checklistItems).map((item, index) => ({
     number: index + 1,
     item,
-    photos: photos
-      .filter(({ checklistItemId }) => checklistItemId === item.id)
-      .map((photo) => ({ number: ++photoCount, photo })),
+    photos: (photosByItemId.get(item.id) ?? []).map((photo) => ({ number: ++photoCount, photo })),
   }));
 }

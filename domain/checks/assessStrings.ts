@@ -32,6 +32,14 @@ export function assessStrings(details: Findings): StringAssessment[] {
   );
 }
 
+/** The status as it is worded: an OK string says when its Isc was not compared. */
+export function getDisplayStatus({
+  status,
+  evaluation,
+}: StringAssessment): StringStatus | 'okWithoutIsc' {
+  return status === 'ok' && evaluation.isIrradianceTooLow ? 'okWithoutIsc' : status;
+}
+
 export function countStringStatuses(assessments: StringAssessment[]): Record<StringStatus, number> {
   const counts = { ok: 0, flagged: 0, open: 0 };
   for (const { status } of assessments) counts[status] += 1;

@@ -1,4 +1,4 @@
-import { countStringStatuses } from '@/domain/checks/assessStrings';
+import { getDisplayStatus } from '@/domain/checks/assessStrings';
 import { countVerdicts } from '@/domain/workflow/checklist';
 import { createText } from '@/pdf/layout/content';
 import { createRow, type Cell } from '@/pdf/layout/createRow';
@@ -66,11 +66,8 @@ function describeVerdicts({ details, localization: { t } }: ReportContext): stri
 }
 
 function describeStrings({ assessments, localization: { t } }: ReportContext): string {
-  const { ok, flagged, open } = countStringStatuses(assessments);
-  const okWithoutIsc = assessments.filter(
-    ({ status, evaluation }) => status === 'ok' && evaluation.isIrradianceTooLow,
-  ).length;
-  const counts = { ok: ok - okWithoutIsc, okWithoutIsc, flagged, open };
+  const counts = { ok: 0, okWithoutIsc: 0, flagged: 0, open: 0 };
+  for (const assessment of assessments) counts[getDisplayStatus(assessment)] += 1;
   const parts = (['ok', 'flagged', 'open', 'okWithoutIsc'] as const).map(
     (status) => counts[status] > 0 && t(`pdf:figures.${status}`, { count: counts[status] }),
   );

@@ -1,4 +1,5 @@
 import { SIGNATURE_STROKE_WIDTH } from '@/domain/signaturePath';
+import { SIGNATURE_ROLES } from '@/domain/workflow/signing';
 import { createHeading, createParagraph } from '@/pdf/layout/blocks';
 import { createGraphic, createText, type Content } from '@/pdf/layout/content';
 import { createRow } from '@/pdf/layout/createRow';
@@ -9,13 +10,12 @@ import type { ReportContext } from '@/pdf/reportContext';
 import type { SignatureRole } from '@/types/report';
 import { formatUtcOffset } from '@/utils/formatter';
 
-const ROLES: SignatureRole[] = ['inspector', 'customer'];
 const DRAWING_HEIGHT_PX = 108;
 
 /** The statement and both signatures always share a page. */
 export function createSignatureSection(context: ReportContext): Block[] {
   const { t } = context.localization;
-  const cells = ROLES.map((role) => ({
+  const cells = SIGNATURE_ROLES.map((role) => ({
     widthPx: HALF_WIDTH_PX,
     contents: createSignature(role, context),
   }));

@@ -1,4 +1,4 @@
-import type { StringAssessment } from '@/domain/checks/assessStrings';
+import { getDisplayStatus, type StringAssessment } from '@/domain/checks/assessStrings';
 import type { CheckStatus, DeviationCheck } from '@/domain/checks/evaluateString';
 import { createStatus, createText, type Content } from '@/pdf/layout/content';
 import type { Localization } from '@/utils/localization';
@@ -59,11 +59,7 @@ export function createPolarity(
   return [createCheckedValue(text, evaluation.polarity, localization)];
 }
 
-export function createStringStatus(
-  { status, evaluation }: StringAssessment,
-  { t }: Localization,
-): Content[] {
-  const isIscOmitted = status === 'ok' && evaluation.isIrradianceTooLow;
-  const text = t(`stringStatus.${isIscOmitted ? 'okWithoutIsc' : status}`);
-  return [createStatus(text, STATUS_TONES[status], 'badge')];
+export function createStringStatus(assessment: StringAssessment, { t }: Localization): Content[] {
+  const text = t(`stringStatus.${getDisplayStatus(assessment)}`);
+  return [createStatus(text, STATUS_TONES[assessment.status], 'badge')];
 }

@@ -11,7 +11,7 @@ import type { Inverter, ReportDetails, StringMeasurement } from '@/types/report'
 import { useCanAddRows } from './useCanAddRows';
 import { useEditReport } from './useReportEdits';
 
-/** Each function returns what it added, or null if it added nothing. */
+/** Each function returns null or false if it added nothing. */
 export function useAddStrings(details: ReportDetails) {
   const { generateId } = useServices();
   const editReport = useEditReport(details.report.id);
@@ -43,12 +43,11 @@ export function useAddStrings(details: ReportDetails) {
     return measurement;
   }
 
-  function setUpInverter(inverter: Inverter, layout: InverterLayout): StringMeasurement[] | null {
+  function setUpInverter(inverter: Inverter, layout: InverterLayout): boolean {
     const addedCount = listMissingStringMppts(details, inverter, layout.stringsPerMppt).length;
-    if (!canAddRows(details, 'strings', addedCount)) return null;
-    const rows = createInverterStrings(details, inverter, layout, generateId);
-    insertStrings(rows);
-    return rows;
+    if (!canAddRows(details, 'strings', addedCount)) return false;
+    insertStrings(createInverterStrings(details, inverter, layout, generateId));
+    return true;
   }
 
   return { addStringAfter, addStringToInverter, setUpInverter };

@@ -3,14 +3,14 @@ import { useCallback } from 'react';
 
 import { useAutosaveQueue } from '@/contexts/SaveStatusContext';
 import { useServices } from '@/contexts/ServicesContext';
-import type { InspectorProfile, LanguagePreference } from '@/types/profile';
+import type { InspectorProfile, LanguagePreference, ProfileChanges } from '@/types/profile';
 
 import { queryKeys } from './queryClient';
 import { useErrorDialog } from './useErrorDialog';
 
 const PROFILE_OWNER_ID = 'profile';
 
-type EditableProfile = Omit<InspectorProfile, 'id' | 'logoUri'>;
+type EditableProfile = Required<ProfileChanges>;
 
 /** Start-up has loaded the profile, so this never suspends. */
 export function useProfile(): InspectorProfile {
